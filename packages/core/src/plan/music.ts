@@ -1,0 +1,8 @@
+/** The app's own tracks. Each is `assets/music/<id>.mp3`, made by `npm run music`. */
+export const MUSIC_TRACKS = [
+  { id: 'first-light', title: 'First Light', durationSec: 40 },
+  { id: 'steady-stride', title: 'Steady Stride', durationSec: 32 },
+  { id: 'home-straight', title: 'Home Straight', durationSec: 30 },
+] as const;
+
+export type MusicTrackId = (typeof MUSIC_TRACKS)[number]['id'];

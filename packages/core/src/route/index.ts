@@ -1,0 +1,10 @@
+export * from './decode';
+export * from './generate';
+export { measureRoute } from './measure';
+export * from './nearest';
+export * from './pace';
+export * from './sample';
+export * from './suggest';
+export type * from './types';
+export * from './upload';
+export * from './view';
