@@ -1,0 +1,24 @@
+/** Packages that ship only source or ES modules, which Jest must compile. */
+const COMPILED = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  'victory',
+  'd3-',
+  'internmap',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${COMPILED.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+  ],
+  testTimeout: 60_000,
+};

@@ -1,0 +1,2 @@
+/** In a browser the app is served by the server that it talks to. */
+export const SERVER_URL = window.location.origin;

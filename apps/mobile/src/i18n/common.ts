@@ -1,0 +1,25 @@
+export const commonStrings = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  profile: 'Profile',
+  loading: 'Loading',
+  retry: 'Try again',
+  pro: 'Pro',
+  openSettings: 'Open settings',
+  browserSettings: 'You can allow it in your browser’s settings for this site.',
+  backToRaces: 'Back to my races',
+  offline: {
+    banner: 'Offline',
+    readOnly: 'You can look, but not make changes.',
+    title: 'No connection',
+    message: 'Check your connection. This screen will load by itself once you are back online.',
+  },
+  failure: {
+    title: 'Something went wrong',
+    unreachable: 'Couldn’t reach the server. Check your connection and try again.',
+    unknown: 'That didn’t work. Please try again.',
+    forbidden: 'Not allowed',
+    notFound: 'Not found',
+  },
+} as const;

@@ -1,0 +1,21 @@
+import type { Moment, NewRace, OwnerRoute, Race, RaceChanges, RouteUpload } from '@race-story/core/api';
+import { UPLOAD_TIMEOUT_MS } from '../../constants/timing';
+import { path, request } from './client';
+
+/** `publish` also makes a new share link after `revoke`; `invite` replaces the invite link. */
+export type LinkAction = 'publish' | 'revoke' | 'invite';
+
+export const racesApi = {
+  list: async () => (await request<{ races: Race[] }>({ url: '/races' })).races,
+  get: (id: string) => request<Race>({ url: path`/races/${id}` }),
+  create: (race: NewRace) => request<Race>({ method: 'POST', url: '/races', data: race }),
+  change: (id: string, changes: RaceChanges) =>
+    request<Race>({ method: 'PATCH', url: path`/races/${id}`, data: changes }),
+  remove: (id: string) => request({ method: 'DELETE', url: path`/races/${id}` }),
+  changeLink: (id: string, action: LinkAction) =>
+    request<Race>({ method: 'POST', url: path`/races/${id}/${action}`, data: {} }),
+  route: (id: string) => request<OwnerRoute>({ url: path`/races/${id}/route` }),
+  putRoute: (id: string, route: RouteUpload) =>
+    request<Race>({ method: 'PUT', url: path`/races/${id}/route`, data: route, timeout: UPLOAD_TIMEOUT_MS }),
+  moments: async (id: string) => (await request<{ moments: Moment[] }>({ url: path`/races/${id}/moments` })).moments,
+};
