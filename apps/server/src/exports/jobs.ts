@@ -1,0 +1,3 @@
+import type { JobKind } from '../jobs/runner';
+
+export const EXPORT_JOBS: JobKind[] = [];

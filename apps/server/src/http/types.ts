@@ -1,0 +1,13 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import type { Context } from '../context';
+
+/** One subject's routes. */
+export type Routes = FastifyPluginAsyncZod<{ ctx: Context }>;
+
+/** The `security` entry of a route's schema, by who may call it. */
+export const BY_OWNER = [{ owner: [] }];
+export const BY_GUEST = [{ inviteToken: [], deviceSecret: [] }];
+export const BY_DEVICE = [{ deviceSecret: [] }];
+
+export const NO_CONTENT = { 204: z.undefined().describe('Done') };

@@ -1,0 +1,9 @@
+export * from './client';
+export * from './fixtures';
+export * from './paths';
+export * from './postgres';
+export * from './serverProcess';
+
+/** Loaded on demand, because it brings in the whole server. */
+export const startTestServer: typeof import('./standIn').startTestServer = async (env) =>
+  (await import('./standIn')).startTestServer(env);

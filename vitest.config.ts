@@ -1,0 +1,35 @@
+import { defineConfig } from 'vitest/config';
+
+const timeouts = { testTimeout: 120_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{packages/core,apps/web,apps/server}/src/**/*.test.{ts,tsx}', 'scripts/**/*.test.ts'],
+          ...timeouts,
+        },
+      },
+      {
+        test: {
+          name: 'sqlite',
+          include: ['apps/server/test/**/*.test.ts'],
+          exclude: ['**/*.postgres.test.ts'],
+          ...timeouts,
+        },
+      },
+      {
+        test: {
+          name: 'postgres',
+          // Files in sub-folders test the media pipeline and the disk, where the database makes no difference.
+          include: ['apps/server/test/*.test.ts'],
+          exclude: ['**/*.sqlite.test.ts'],
+          globalSetup: 'apps/server/test/support/postgresSetup.ts',
+          ...timeouts,
+        },
+      },
+    ],
+  },
+});
