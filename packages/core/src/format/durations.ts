@@ -1,11 +1,13 @@
-const twoDigits = (value: number) => String(value).padStart(2, '0');
+// The functions marked 'worklet' word the replay's live figures on the app's UI thread.
 
 function minutesAndSeconds(wholeSeconds: number): string {
-  return `${Math.floor(wholeSeconds / 60)}:${twoDigits(wholeSeconds % 60)}`;
+  'worklet';
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }
 
 /** "3:45:10", or "24:30" under an hour. Hours go past 24. */
 export function formatDuration(seconds: number): string {
+  'worklet';
   const whole = Math.max(0, Math.round(seconds));
   const hours = Math.floor(whole / 3600);
   const rest = minutesAndSeconds(whole % 3600);
@@ -14,6 +16,7 @@ export function formatDuration(seconds: number): string {
 
 /** "5:20", with no unit. */
 export function formatPace(secPerKm: number): string {
+  'worklet';
   return minutesAndSeconds(Math.max(0, Math.round(secPerKm)));
 }
 

@@ -1,14 +1,19 @@
+// The functions marked 'worklet' word the replay's live figures on the app's UI thread.
+
 function groupThousands(digits: string): string {
+  'worklet';
   return digits.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
 /** "42.2 km" */
 export function formatKm(metres: number, decimals = 1): string {
+  'worklet';
   return `${groupThousands((metres / 1000).toFixed(decimals))} km`;
 }
 
 /** "959 m", "1,392 m" */
 export function formatMetres(metres: number): string {
+  'worklet';
   return `${groupThousands(String(Math.round(metres)))} m`;
 }
 
