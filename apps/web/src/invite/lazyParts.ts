@@ -1,8 +1,26 @@
-export const loadCaptureTime = () => import('./media/captureTime');
-export const loadResumable = () => import('./net/resumable');
+import { randomId } from './device/randomId';
 
 /** Long enough for the page's fonts to have the line first, and shorter than anyone takes to choose a photo. */
 const PREFETCH_AFTER_MS = 500;
+
+/**
+ * A browser remembers a failed import until the page is reloaded, so one dropout would stop every later upload. Its
+ * error names the module, and the next try asks for that under a new address.
+ */
+function retryable<Module>(load: () => Promise<Module>): () => Promise<Module> {
+  let loading: Promise<Module> | undefined;
+  let failedUrl: string | undefined;
+  const reload = () => import(/* @vite-ignore */ `${failedUrl}?retry=${randomId()}`) as Promise<Module>;
+  return () =>
+    (loading ??= (failedUrl ? reload() : load()).catch((error: unknown) => {
+      failedUrl ??= /https?:\S+\.js/.exec(String(error))?.[0];
+      loading = undefined;
+      throw error;
+    }));
+}
+
+export const loadCaptureTime = retryable(() => import('./media/captureTime'));
+export const loadResumable = retryable(() => import('./net/resumable'));
 
 /** Fetches the parts that photos and clips need while the guest is still reading, and still has signal. */
 export function prefetchLazyParts(): void {

@@ -2,10 +2,20 @@ import { Upload } from 'tus-js-client';
 import { errorForReply } from './refusal';
 import { createStallTimer, FILE_REPLY_MS } from './stallTimer';
 
-/** A broken connection wastes at most one chunk, and on a slow line a round trip per chunk costs about 1%. */
-const CHUNK_BYTES = 1024 * 1024;
-/** The server no longer has the upload, so tus starts a new one. */
+/**
+ * A broken connection wastes at most two chunks, since a browser may repeat the request by itself. On a slow line the
+ * round trip after each costs about 3%.
+ */
+const CHUNK_BYTES = 512 * 1024;
 const GONE = [404, 410];
+/** The browser and the server disagree on how far the upload has got, which the next attempt's HEAD settles. */
+const OUT_OF_STEP = [...GONE, 409, 423];
+
+function errorForTusReply(method: string, status: number, body: string): Error | null {
+  // Tus answers any failed HEAD by starting again from the first byte, which is right only if the upload is gone.
+  if (status < 400 || (method === 'HEAD' && GONE.includes(status))) return null;
+  return errorForReply(status, method === 'PATCH' && OUT_OF_STEP.includes(status) ? '' : body);
+}
 
 export interface ResumableTransfer {
   file: Blob;
@@ -50,13 +60,8 @@ export function sendResumable(transfer: ResumableTransfer): Promise<void> {
         stall.restart();
       },
       onAfterResponse(request, response) {
-        const status = response.getStatus();
-        // Left alone, tus answers any failed HEAD, even a passing fault, by starting again from the first byte.
-        if (status >= 400 && !(request.getMethod() === 'HEAD' && GONE.includes(status))) {
-          const error =
-            GONE.includes(status) && request.getMethod() === 'PATCH'
-              ? new Error('The upload expired')
-              : errorForReply(status, response.getBody());
+        const error = errorForTusReply(request.getMethod(), response.getStatus(), response.getBody());
+        if (error) {
           end(error);
           throw error;
         }
