@@ -15,3 +15,9 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-av', () => ({
+  Video: 'Video',
+  ResizeMode: { CONTAIN: 'contain', COVER: 'cover' },
+  Audio: { setAudioModeAsync: async () => undefined, Sound: { createAsync: jest.fn() } },
+}));

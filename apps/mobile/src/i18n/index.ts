@@ -1,11 +1,23 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { mapStrings } from '../components/map/strings';
+import { proStrings } from '../screens/Pro/strings';
+import { profileStrings } from '../screens/Profile/strings';
+import { raceDetailStrings } from '../screens/RaceDetail/strings';
+import { raceFormStrings } from '../screens/RaceForm/strings';
+import { racesStrings } from '../screens/Races/strings';
 import { signInStrings } from '../screens/SignIn/strings';
 import { commonStrings } from './common';
 
 /** One namespace for each screen's strings file. */
 const english = {
   common: commonStrings,
+  map: mapStrings,
+  pro: proStrings,
+  profile: profileStrings,
+  raceDetail: raceDetailStrings,
+  raceForm: raceFormStrings,
+  races: racesStrings,
   signIn: signInStrings,
 } as const;
 

@@ -1,0 +1,3 @@
+export { CourseMap } from './CourseMap';
+export { HeightProfile } from './HeightProfile';
+export { RouteShape } from './RouteShape';

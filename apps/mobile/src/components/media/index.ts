@@ -1,0 +1,1 @@
+export { ClipPlayer } from './ClipPlayer';

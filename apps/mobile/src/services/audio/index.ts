@@ -1,0 +1,1 @@
+export { allowSoundWhenSilenced } from './session';
