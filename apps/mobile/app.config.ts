@@ -18,7 +18,7 @@ const config: ExpoConfig = {
   slug: 'race-story',
   scheme: 'racestory',
   version: '1.0.0',
-  orientation: 'portrait',
+  orientation: 'default',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   ios: {

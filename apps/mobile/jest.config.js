@@ -7,9 +7,8 @@ const COMPILED = [
   'expo',
   '@expo',
   '@shopify/flash-list',
-  'victory',
-  'd3-',
-  'internmap',
+  '@exodus/bytes',
+  'encoding-sniffer',
 ];
 
 module.exports = {

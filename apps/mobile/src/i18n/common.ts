@@ -2,6 +2,7 @@ export const commonStrings = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  done: 'Done',
   profile: 'Profile',
   loading: 'Loading',
   retry: 'Try again',
@@ -9,6 +10,8 @@ export const commonStrings = {
   openSettings: 'Open settings',
   browserSettings: 'You can allow it in your browser’s settings for this site.',
   backToRaces: 'Back to my races',
+  status: { draft: 'Draft', published: 'Published', revoked: 'Link revoked', sample: '{{label}} sample' },
+  figures: { distanceM: 'Distance', finishSeconds: 'Time', avgPaceSecPerKm: 'Pace', elevationGainM: 'Climb' },
   offline: {
     banner: 'Offline',
     readOnly: 'You can look, but not make changes.',

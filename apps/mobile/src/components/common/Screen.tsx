@@ -40,13 +40,7 @@ export function Screen({ title, isHome, actions, footer, children }: Props) {
           ) : (
             <IconButton icon="chevron-back" label={t('back')} onPress={goBack} />
           )}
-          <View style={styles.actions}>
-            {actions === undefined ? (
-              <IconButton icon="person" label={t('profile')} onPress={() => navigation.navigate('Profile')} />
-            ) : (
-              actions
-            )}
-          </View>
+          <View style={styles.actions}>{actions === undefined ? <ProfileButton /> : actions}</View>
         </View>
         {title !== undefined && (
           <View style={styles.band}>
@@ -67,6 +61,12 @@ export function Screen({ title, isHome, actions, footer, children }: Props) {
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
+}
+
+export function ProfileButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <IconButton icon="person" label={t('profile')} onPress={() => navigation.navigate('Profile')} />;
 }
 
 /** A padded column that scrolls, with even gaps between its children. */

@@ -1,5 +1,53 @@
-import { Screen } from '../../components/common';
+import type { Race } from '@race-story/core/api';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Button, QueryView, Screen, StatusView } from '../../components/common';
+import { useRaces } from '../../hooks/queries/races';
+import type { ScreenProps } from '../../navigation/routes';
+import { layout } from '../../styles/theme';
+import { isAtFreeLimit } from '../../utils/raceStatus';
+import { RaceCard } from './RaceCard';
+import { styles } from './styles';
 
-export function RacesScreen() {
-  return <Screen isHome>{null}</Screen>;
+export function RacesScreen({ navigation }: ScreenProps<'Races'>) {
+  const { t } = useTranslation('races');
+  const races = useRaces();
+  const [isPulled, setIsPulled] = useState(false);
+
+  async function refresh() {
+    setIsPulled(true);
+    await races.refetch();
+    setIsPulled(false);
+  }
+
+  const open = ({ id, counts }: Race) =>
+    navigation.navigate('RaceDetail', counts.pending > 0 ? { raceId: id, tab: 'moments' } : { raceId: id });
+
+  const newRace = races.data && (
+    <Button
+      needsServer
+      icon="add"
+      label={t('newRace')}
+      onPress={() => navigation.navigate(isAtFreeLimit(races.data) ? 'Pro' : 'RaceForm')}
+    />
+  );
+
+  return (
+    <Screen isHome title={t('title')} footer={newRace}>
+      <QueryView query={races}>
+        {(list) => (
+          <FlatList
+            data={list}
+            keyExtractor={(race) => race.id}
+            renderItem={({ item }) => <RaceCard race={item} onPress={() => open(item)} />}
+            ListEmptyComponent={<StatusView icon="flag-outline" title={t('emptyTitle')} message={t('emptyMessage')} />}
+            refreshing={isPulled}
+            onRefresh={() => void refresh()}
+            contentContainerStyle={[layout.column, styles.list]}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequestSchema } from '@race-story/core/api';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, Button, Field, Notice } from '../../components/common';
-import { SERVER_URL } from '../../constants/server';
 import { useSendCode } from '../../hooks/queries/account';
 import { failureMessage } from '../../services/api/failure';
+import { openPrivacyPage } from '../../services/links';
 import { useSession } from '../../store/session';
 import { styles } from './styles';
 import { WelcomePicture } from './WelcomePicture';
@@ -56,7 +56,7 @@ export function EmailForm({ initialEmail, onSent }: { initialEmail: string; onSe
         variant="quiet"
         icon="shield-checkmark-outline"
         label={t('privacy')}
-        onPress={() => void Linking.openURL(`${SERVER_URL}/privacy`)}
+        onPress={openPrivacyPage}
         style={styles.foot}
       />
     </View>

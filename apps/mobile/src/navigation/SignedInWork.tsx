@@ -1,0 +1,22 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { useRestorePurchases } from '../hooks/queries/pro';
+import { useAlertInbox } from '../hooks/useAlertInbox';
+import { useOffline } from '../hooks/useOffline';
+import type { RouteParams } from './routes';
+
+/** What runs behind every screen while someone is signed in: alerts, and finishing interrupted payments. */
+export function SignedInWork({ navigation }: { navigation: NavigationContainerRef<RouteParams> }) {
+  const isOffline = useOffline();
+  const { mutate: restorePurchases } = useRestorePurchases();
+
+  useAlertInbox(
+    useCallback((raceId) => navigation.navigate('RaceDetail', { raceId, tab: 'moments' }, { pop: true }), [navigation]),
+  );
+
+  useEffect(() => {
+    if (!isOffline) restorePurchases();
+  }, [isOffline, restorePurchases]);
+
+  return null;
+}

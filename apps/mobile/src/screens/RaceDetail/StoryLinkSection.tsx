@@ -1,0 +1,75 @@
+import type { Race } from '@race-story/core/api';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { Button, ConfirmedButton, Section, showFailure, showToast } from '../../components/common';
+import { useChangeLink } from '../../hooks/queries/races';
+import { linkStatus, missingForStory } from '../../utils/raceStatus';
+import { LinkBox } from './LinkBox';
+import { styles } from './styles';
+
+export function StoryLinkSection({ race }: { race: Race }) {
+  const { t } = useTranslation('raceDetail');
+  const navigation = useNavigation();
+  const link = useChangeLink(race.id);
+  const missing = missingForStory(race);
+  const status = linkStatus(race);
+  const { shareUrl } = race;
+
+  const publish = () =>
+    link.mutate('publish', { onSuccess: () => showToast(t('story.publishedToast')), onError: showFailure });
+
+  async function revoke() {
+    await link.mutateAsync('revoke');
+    showToast(t('story.revokedToast'));
+  }
+
+  if (missing) {
+    return (
+      <Section icon="link-outline" title={t('story.title')} about={t(`story.needs.${missing}`)}>
+        <Button
+          compact
+          needsServer
+          variant="outline"
+          label={t(`next.${missing}.action`)}
+          onPress={() => navigation.navigate('RaceForm', { raceId: race.id })}
+        />
+      </Section>
+    );
+  }
+
+  return (
+    <Section icon="link-outline" title={t('story.title')} about={t(`story.${status}`)}>
+      {shareUrl ? (
+        <>
+          <LinkBox url={shareUrl} name={t('story.name')} words={t('story.words', { name: race.name })} />
+          <View style={styles.buttons}>
+            <Button
+              compact
+              variant="quiet"
+              icon="open-outline"
+              label={t('story.open')}
+              onPress={() => void Linking.openURL(shareUrl).catch(showFailure)}
+              style={styles.sharedButton}
+            />
+            <ConfirmedButton
+              icon="close-circle-outline"
+              label={t('story.revoke')}
+              title={t('story.revokeTitle')}
+              message={t('story.revokeMessage')}
+              action={revoke}
+              style={styles.sharedButton}
+            />
+          </View>
+        </>
+      ) : (
+        <Button
+          needsServer
+          label={t(status === 'revoked' ? 'story.renew' : 'story.publish')}
+          busy={link.isPending}
+          onPress={publish}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { palette, radius, space } from '../../styles/theme';
+
+export const styles = StyleSheet.create({
+  group: { gap: space.sm },
+  dropBox: {
+    minHeight: 132,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.lg,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: palette.navy,
+    borderRadius: radius.card,
+    backgroundColor: palette.grey50,
+  },
+  wrongBox: { borderColor: palette.red },
+  shape: { alignItems: 'center', borderRadius: radius.button, overflow: 'hidden', backgroundColor: palette.mapGround },
+  dateButton: { flex: 1, minHeight: 53, justifyContent: 'center' },
+  calendar: { alignSelf: 'center' },
+});

@@ -1,0 +1,4 @@
+import { testBilling } from './testBilling';
+import type { Billing } from './types';
+
+export const billing: Billing = testBilling;
