@@ -48,12 +48,19 @@ export function createApp(settings: Settings): FastifyInstance {
     },
     trustProxy: settings.publicUrl ? settings.trustedProxies : false,
     connectionTimeout: STALL_MS,
+    // Long enough that a link mangled by a chat app still reaches the page that explains it.
+    routerOptions: { maxParamLength: 1024 },
     frameworkErrors: sendRefusal,
   });
 }
 
 export async function addRoutes(app: FastifyInstance, ctx: Context): Promise<void> {
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler).setErrorHandler(sendRefusal);
+  // Many clients name JSON as the type of every call, also of those with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : void parseJson(request, body, done),
+  );
   app.decorate('pages', loadPages(path.join(ctx.buildDir, 'web')));
   app.setNotFoundHandler((request, reply) => {
     if (request.headers.accept?.includes('text/html')) return sendPage(reply, app.pages.notFound(), 404);
