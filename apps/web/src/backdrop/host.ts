@@ -9,9 +9,9 @@ declare global {
 
 export function tellHost(status: BackdropStatus): void {
   const message = backdropStatusMessage(status);
-  if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(message);
-  // The host sends no referrer, so its origin is unknown here. A status is no secret.
-  else window.parent.postMessage(message, '*');
+  // A framing page sends no referrer, so its origin is unknown here. A status is no secret.
+  if (window.parent !== window) window.parent.postMessage(message, '*');
+  else window.ReactNativeWebView?.postMessage(message);
 }
 
 export function listenToHost(onView: (view: BackdropView) => void): void {
