@@ -13,10 +13,10 @@ const DISPLAY_SIZE: Bounds = { long: 1280, short: 720 };
 const POSTER_SIZE: Bounds = { long: 640, short: 640 };
 
 const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
-/** Makes HDR's reference white, 203 nits, the white of an ordinary screen, and rolls off only what is near or above it. */
+/** Phones expose HDR brightly, so 400 nits stands for white. Mid-tones stay linear, and highlights roll off to 1,000. */
 const TONE_MAP = [
-  'zscale=transfer=linear:npl=203:primaries=bt709,format=gbrpf32le',
-  'tonemap=mobius:param=0.5:desat=0',
+  'zscale=transfer=linear:npl=400:primaries=bt709,format=gbrpf32le',
+  'tonemap=mobius:param=0.4:peak=2.5:desat=0',
   'zscale=transfer=bt709:matrix=bt709:range=tv',
 ].join(',');
 

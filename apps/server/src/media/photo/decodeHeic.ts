@@ -7,16 +7,14 @@ import type { Metadata } from 'sharp';
 import { allFinished } from '../files';
 import { DecodeFailure } from '../refusals';
 import type { MediaJob } from '../types';
-import { tiffHeader } from './tiff';
+import { tiffHeader, type PictureShape } from './tiff';
 
 export interface HeicTask {
   path: string;
   outPath: string;
   /** Where the first row of pixels goes. */
   outOffset: number;
-  width: number;
-  height: number;
-  channels: number;
+  shape: PictureShape;
   /** The next row of tiles that no worker has taken, in shared memory. */
   nextRow: Int32Array;
 }
@@ -26,13 +24,13 @@ const TIME_LIMIT_MS = 180_000;
 
 /** sharp reads a HEIC's header but has no HEVC decoder. This writes its pixels, upright, to a TIFF that sharp reads. */
 export async function decodeHeic({ path, workDir, signal }: MediaJob, header: Metadata): Promise<string> {
-  const picture = { width: header.width, height: header.height, channels: header.hasAlpha ? 4 : 3 };
+  const shape = { width: header.width, height: header.height, channels: header.hasAlpha ? 4 : 3 };
   const outPath = join(workDir, 'decoded.tif');
-  const tiff = tiffHeader({ ...picture, iccProfile: header.icc });
+  const tiff = tiffHeader(shape, header.icc);
   await writeFile(outPath, tiff);
 
   const nextRow = new Int32Array(new SharedArrayBuffer(4));
-  const task = { ...picture, path, outPath, outOffset: tiff.length, nextRow };
+  const task = { shape, path, outPath, outOffset: tiff.length, nextRow };
   await allFinished(Array.from({ length: WORKERS_PER_PHOTO }, () => runWorker(task, signal)));
   return outPath;
 }

@@ -4,8 +4,9 @@ import type { HeicTask } from './decodeHeic';
 import { openHeif } from './heifTiles';
 
 // Decodes one row of tiles at a time straight to disk, so memory does not grow with the picture.
-const { path, outPath, outOffset, width, height, channels, nextRow } = workerData as HeicTask;
-const picture = openHeif(readFileSync(path), channels);
+const { path, outPath, outOffset, shape, nextRow } = workerData as HeicTask;
+const { width, height, channels } = shape;
+const picture = openHeif(readFileSync(path), shape);
 const rowBytes = width * channels;
 const band = Buffer.alloc(rowBytes * Math.min(height, picture.tileHeight));
 const out = openSync(outPath, 'r+');

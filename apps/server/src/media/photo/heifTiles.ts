@@ -1,4 +1,5 @@
 import libheif from 'libheif-js/wasm-bundle.js';
+import type { PictureShape } from './tiff';
 
 const COLOUR_SPACE_RGB = 1;
 const CHROMA_RGB = 10;
@@ -27,7 +28,7 @@ export interface TiledPicture {
 }
 
 /** Nothing here is freed but the tiles: the worker that calls it ends with the file. */
-export function openHeif(bytes: Uint8Array, channels: number): TiledPicture {
+export function openHeif(bytes: Uint8Array, { width, height, channels }: PictureShape): TiledPicture {
   const error = libheif._malloc(16);
   const out = libheif._malloc(256);
   const word = (pointer: number, index = 0) => libheif.HEAPU32[(pointer >>> 2) + index] ?? 0;
@@ -43,21 +44,24 @@ export function openHeif(bytes: Uint8Array, channels: number): TiledPicture {
   libheif._heif_context_get_primary_image_handle(error, context, out);
   check();
   const handle = word(out);
-  libheif._heif_image_handle_get_image_tiling(error, handle, 1, out);
-  check();
+  const readTiling = (upright: 0 | 1) => {
+    libheif._heif_image_handle_get_image_tiling(error, handle, upright, out);
+    check();
+    // The fields of `heif_image_tiling`, after its version.
+    const field = (index: number) => word(out, index);
+    const grid = { columns: field(1), rows: field(2), tileWidth: field(3), tileHeight: field(4) };
+    return { grid, pixels: field(5) * field(6), overhangsTop: field(7) > 0, overhangsLeft: field(8) > 0 };
+  };
 
-  // The fields of `heif_image_tiling`, by position.
-  const columns = word(out, 1);
-  const rows = word(out, 2);
-  const isGrid = columns * rows > 1;
+  const { grid, overhangsTop, overhangsLeft } = readTiling(1);
+  // libheif applies a crop only when it decodes the whole picture.
+  const isGrid = grid.columns * grid.rows > 1 && readTiling(0).pixels === width * height;
   const chroma = channels === 4 ? CHROMA_RGBA : CHROMA_RGB;
   return {
-    columns,
-    rows,
-    tileWidth: word(out, isGrid ? 3 : 5),
-    tileHeight: word(out, isGrid ? 4 : 6),
-    top: isGrid ? word(out, 7) : 0,
-    left: isGrid ? word(out, 8) : 0,
+    ...(isGrid ? grid : { columns: 1, rows: 1, tileWidth: width, tileHeight: height }),
+    // libheif's offsets tell which sides overhang, but give the visible part of the tile and not the overhang.
+    left: isGrid && overhangsLeft ? grid.columns * grid.tileWidth - width : 0,
+    top: isGrid && overhangsTop ? grid.rows * grid.tileHeight - height : 0,
     useTile(column, row, use) {
       if (isGrid) {
         libheif._heif_image_handle_decode_image_tile(error, handle, out, COLOUR_SPACE_RGB, chroma, 0, column, row);

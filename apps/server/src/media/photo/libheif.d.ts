@@ -14,7 +14,7 @@ declare module 'libheif-js/wasm-bundle.js' {
       options: 0,
     ): void;
     _heif_context_get_primary_image_handle(error: number, context: number, outHandle: number): void;
-    _heif_image_handle_get_image_tiling(error: number, handle: number, upright: 1, outTiling: number): void;
+    _heif_image_handle_get_image_tiling(error: number, handle: number, upright: 0 | 1, outTiling: number): void;
     _heif_decode_image(
       error: number,
       handle: number,

@@ -2,19 +2,18 @@ const SHORT = 3;
 const LONG = 4;
 const BYTES = 7;
 
-interface RawPicture {
+export interface PictureShape {
   width: number;
   height: number;
   /** 3 for RGB or 4 for RGBA, a byte each. */
   channels: number;
-  iccProfile: Uint8Array | undefined;
 }
 
 /**
  * The bytes that turn the raw rows after them into an uncompressed TIFF. sharp cannot attach a colour profile to raw
  * pixels, and from a TIFF it also streams them rather than holding them all.
  */
-export function tiffHeader({ width, height, channels, iccProfile }: RawPicture): Buffer {
+export function tiffHeader({ width, height, channels }: PictureShape, iccProfile: Uint8Array | undefined): Buffer {
   const profileOffset = 256;
   const header = Buffer.alloc(profileOffset + (iccProfile?.length ?? 0));
   const fields = [
