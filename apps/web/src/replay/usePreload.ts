@@ -1,0 +1,48 @@
+import { popupPictureUrl, preloadWindow } from '@race-story/core';
+import type { StoryMoment } from '@race-story/core/api';
+import { useEffect } from 'preact/hooks';
+import type { Playback } from './Playback';
+
+/** Holds the pictures of the next few seconds, decoded, and lets go of the rest. Nothing is fetched mid-scrub. */
+export function usePreload(
+  playback: Playback,
+  momentsById: ReadonlyMap<string, StoryMoment>,
+  onGone: (id: string) => void,
+): void {
+  useEffect(() => {
+    const pictures = new Map<string, HTMLImageElement>();
+    let loaded = { from: 0, to: 0 };
+
+    function load(id: string) {
+      const moment = momentsById.get(id);
+      const url = moment && popupPictureUrl(moment);
+      if (!url || pictures.has(id)) return;
+      const picture = new Image();
+      picture.onerror = () => onGone(id);
+      picture.src = url;
+      picture.decode().catch(() => undefined);
+      pictures.set(id, picture);
+    }
+
+    function keepOnly(ids: readonly string[]) {
+      for (const [id, picture] of pictures) {
+        if (ids.includes(id)) continue;
+        picture.onerror = null;
+        picture.removeAttribute('src');
+        pictures.delete(id);
+      }
+      ids.forEach(load);
+    }
+
+    const stopWatching = playback.watch(() => {
+      const wanted = preloadWindow(playback.plan, playback.frame.ms);
+      if (playback.held || (wanted.from === loaded.from && wanted.to === loaded.to)) return;
+      loaded = wanted;
+      keepOnly(playback.plan.popups.slice(wanted.from, wanted.to).flatMap((popup) => popup.momentIds));
+    });
+    return () => {
+      stopWatching();
+      keepOnly([]);
+    };
+  }, [playback, momentsById, onGone]);
+}
