@@ -7,6 +7,7 @@ const EXPORT_ONE = 'Export the race as an activity of its own.';
 
 const HINTS = {
   no_route: null,
+  empty: 'This file is empty. Export it again as GPX.',
   fit: `This is a FIT file. ${HOW_TO_EXPORT}`,
   tcx: `This is a TCX file. ${HOW_TO_EXPORT}`,
   kml: `This is a KML file. ${HOW_TO_EXPORT}`,

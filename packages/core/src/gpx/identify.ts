@@ -29,7 +29,7 @@ export function identifyBinary(bytes: Uint8Array): GpxErrorCode | null {
 export function identifyText(text: string): GpxErrorCode | null {
   const head = text.slice(0, HEAD_LENGTH);
   if (!GPX_OPENS.test(head)) {
-    if (head.trim() === '') return 'no_route';
+    if (head.trim() === '') return 'empty';
     return OTHER_DOCUMENTS.find(([, opens]) => opens.test(head))?.[0] ?? 'not_gpx';
   }
   const end = text.lastIndexOf('>') + 1;

@@ -9,22 +9,24 @@ export interface GpxContents {
   /** The name of the first track that has points. */
   trackName: string;
   fileName: string;
-  /** The tags directly under the root. */
+  /** Which of `rte` and `wpt` the file has. */
   sections: Set<string>;
 }
 
 const ignore = () => undefined;
 
+/** Quicker than the parser's `removeNSPrefix`, which splits every attribute's name twice. */
+const localName = (tag: string) => tag.slice(tag.indexOf(':') + 1);
+
 const OPTIONS: X2jOptions = {
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  removeNSPrefix: true,
   parseTagValue: false,
   jPath: false,
   preserveOrder: true,
-  // Most of a watch's file is heart rate and cadence. Skipping these also hides any vendor tag named like GPX's own.
-  stopNodes: ['..extensions', 'gpx.wpt', 'gpx.rte'],
-  processEntities: { allowedTags: ['name'] },
+  // Most of a watch's file is heart rate and cadence.
+  stopNodes: ['..extensions'],
+  processEntities: { tagFilter: (tag) => localName(tag) === 'name' },
   entityDecoder: {
     decode: unescapeXml,
     addInputEntities: ignore,
@@ -49,6 +51,7 @@ export function scanGpx(xml: string): GpxContents {
 
   const onTag = (tag: string, path: MatcherView, attributes: Record<string, string>) => {
     const depth = path.getDepth();
+    // The parser reports a skipped tag after leaving it, and so at its parent's depth.
     if (depth <= pointDepth && tag !== 'extensions') point = null;
     if (tag === 'trkpt') {
       point = readPlace(attributes);
@@ -66,7 +69,7 @@ export function scanGpx(xml: string): GpxContents {
       if (tag === 'ele') point.eleM ??= readDecimal(text.trim());
       else if (tag === 'time') point.timeMs ??= readInstant(text.trim());
     } else if (tag === 'name' && contents.points.length === 0) {
-      const owner = path.toArray().at(-2);
+      const owner = localName(path.toArray()[path.getDepth() - 2] ?? '');
       if (owner === 'trk') contents.trackName += text;
       else if (owner === 'metadata' || owner === 'gpx') contents.fileName += text;
     }
@@ -75,11 +78,11 @@ export function scanGpx(xml: string): GpxContents {
   new XMLParser({
     ...OPTIONS,
     updateTag: (tag, path, attributes) => {
-      onTag(tag, path as MatcherView, attributes);
+      onTag(localName(tag), path as MatcherView, attributes);
       return false;
     },
     tagValueProcessor: (tag, text, path) => {
-      onText(tag, text, path as MatcherView);
+      onText(localName(tag), text, path as MatcherView);
       return undefined;
     },
   }).parse(xml);

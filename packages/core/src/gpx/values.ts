@@ -6,14 +6,20 @@ export function readDecimal(text: string | undefined): number | null {
 }
 
 const TIME = /^([12]\d{3}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
+const STANDARD_TIME = /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;
 
-/** Milliseconds since 1970. GPX times are UTC unless they give an offset, whereas `Date` would read them as local. */
-export function readInstant(text: string): number | null {
+/** Rewrites a time in the one form that every engine reads alike. With no offset it is UTC, as GPX says. */
+function standardiseTime(text: string): string {
   const match = TIME.exec(text);
-  if (!match) return null;
+  if (!match) return '';
   const [, date, clock, seconds = ':00', fraction = '', offsetHours, offsetMinutes = '00'] = match;
   const zone = offsetHours ? `${offsetHours}:${offsetMinutes}` : 'Z';
-  const ms = Date.parse(`${date}T${clock}${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}${zone}`);
+  return `${date}T${clock}${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}${zone}`;
+}
+
+/** Milliseconds since 1970, or null where the text is no time. */
+export function readInstant(text: string): number | null {
+  const ms = Date.parse(STANDARD_TIME.test(text) ? text : standardiseTime(text));
   return Number.isNaN(ms) ? null : ms;
 }
 
