@@ -8,8 +8,8 @@ import { refuse } from '../refusals';
 import type { PhotoFormat } from '../sniff';
 import type { CleanFile, CleanMedia, MediaJob } from '../types';
 import { readPhotoClock } from './captureTime';
-import { decodeHeic } from './decodeHeic';
 import { FINGERPRINT_CELLS, writeFingerprint } from './fingerprint';
+import { prepareHeif } from './heif';
 import { runSharp } from './imaging';
 
 const DISPLAY = { name: 'display.jpg', side: 1600, quality: 82 };
@@ -32,10 +32,14 @@ export async function cleanPhoto(job: MediaJob, format: PhotoFormat): Promise<Cl
 
   const size = pixels > HUGE_PIXELS ? 'huge' : pixels > SMALL_PIXELS ? 'ordinary' : 'small';
   return lanes[size](job.signal, async () => {
+    const bytes = await readFile(job.path);
+    const source = format === 'heif' ? await prepareHeif(job, header, bytes) : job.path;
+    job.signal?.throwIfAborted();
     const [copies, capture] = await allFinished([
-      writeCopies(job, header, size === 'huge'),
-      readFile(job.path).then((bytes) => readPhotoClock(bytes, header.xmp)),
+      writeCopies(source, job.workDir, header, size === 'huge'),
+      readPhotoClock(bytes, header.xmp),
     ]);
+    if (source !== job.path) await rm(source);
     return { kind: 'photo', ...header.autoOrient, durationSec: null, capture, fullPlays: false, ...copies };
   });
 }
@@ -45,13 +49,10 @@ function frameCount(header: Metadata): number {
   return header.format === 'heif' ? 1 : (header.pages ?? 1);
 }
 
-async function writeCopies(job: MediaJob, header: Metadata, isHuge: boolean) {
-  const source = header.compression === 'hevc' ? await decodeHeic(job, header) : job.path;
-  job.signal?.throwIfAborted();
-  const writingFull = writeFull(source, job.workDir, header);
+async function writeCopies(source: string, workDir: string, header: Metadata, isHuge: boolean) {
+  const writingFull = writeFull(source, workDir, header);
   const reduceFrom = isHuge ? (await writingFull).path : source;
-  const [full, reduced] = await allFinished([writingFull, writeReduced(reduceFrom, job.workDir)]);
-  if (source !== job.path) await rm(source);
+  const [full, reduced] = await allFinished([writingFull, writeReduced(reduceFrom, workDir)]);
   return { full, ...reduced };
 }
 

@@ -1,6 +1,6 @@
 import { closeSync, openSync, readFileSync, writeSync } from 'node:fs';
 import { workerData } from 'node:worker_threads';
-import type { HeicTask } from './decodeHeic';
+import type { HeicTask } from './heif';
 import { openHeif } from './heifTiles';
 
 // Decodes one row of tiles at a time straight to disk, so memory does not grow with the picture.

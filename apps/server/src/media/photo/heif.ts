@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { appendFile, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -7,6 +7,7 @@ import type { Metadata } from 'sharp';
 import { allFinished } from '../files';
 import { DecodeFailure } from '../refusals';
 import type { MediaJob } from '../types';
+import { runSharp } from './imaging';
 import { tiffHeader, type PictureShape } from './tiff';
 
 export interface HeicTask {
@@ -22,17 +23,38 @@ export interface HeicTask {
 const WORKERS_PER_PHOTO = Math.min(2, availableParallelism());
 const TIME_LIMIT_MS = 180_000;
 
-/** sharp reads a HEIC's header but has no HEVC decoder. This writes its pixels, upright, to a TIFF that sharp reads. */
-export async function decodeHeic({ path, workDir, signal }: MediaJob, header: Metadata): Promise<string> {
+/** The colour box of a file that gives Display P3 by its code number. */
+const P3_CODE = Buffer.from('colrnclx\0\x0c', 'latin1');
+
+/**
+ * The path of a HEIC's or AVIF's picture in a form that sharp reads rightly. sharp has no HEVC decoder and ignores
+ * colour codes, so where either matters the pixels go, upright and with their profile, into a TIFF in `workDir`.
+ */
+export async function prepareHeif(job: MediaJob, header: Metadata, bytes: Buffer): Promise<string> {
+  const needsP3 = !header.icc && bytes.includes(P3_CODE);
+  if (header.compression !== 'hevc' && !needsP3) return job.path;
+
   const shape = { width: header.width, height: header.height, channels: header.hasAlpha ? 4 : 3 };
-  const outPath = join(workDir, 'decoded.tif');
-  const tiff = tiffHeader(shape, header.icc);
+  const outPath = join(job.workDir, 'decoded.tif');
+  const tiff = tiffHeader(shape, needsP3 ? await displayP3Profile() : header.icc);
   await writeFile(outPath, tiff);
 
-  const nextRow = new Int32Array(new SharedArrayBuffer(4));
-  const task = { shape, path, outPath, outOffset: tiff.length, nextRow };
-  await allFinished(Array.from({ length: WORKERS_PER_PHOTO }, () => runWorker(task, signal)));
+  if (header.compression === 'hevc') {
+    const nextRow = new Int32Array(new SharedArrayBuffer(4));
+    const task = { shape, path: job.path, outPath, outOffset: tiff.length, nextRow };
+    await allFinished(Array.from({ length: WORKERS_PER_PHOTO }, () => runWorker(task, job.signal)));
+  } else {
+    await appendFile(outPath, await runSharp(job.path, {}, (image) => image.raw().toBuffer()));
+  }
   return outPath;
+}
+
+/** sharp ships the profile, and gives it out only inside a picture. */
+async function displayP3Profile(): Promise<Buffer | undefined> {
+  const dot = await runSharp(Buffer.alloc(3), { raw: { width: 1, height: 1, channels: 3 } }, (image) =>
+    image.withIccProfile('p3').png().toBuffer(),
+  );
+  return (await runSharp(dot, {}, (image) => image.metadata())).icc;
 }
 
 function runWorker(task: HeicTask, signal: AbortSignal | undefined): Promise<void> {
