@@ -38,6 +38,10 @@ async function main(): Promise<void> {
       print,
     });
   }
+  if ((command === 'backup' || command === 'restore') && folder && extra.length === 0) {
+    const { copyData } = await import('./commands/backup');
+    return print(await copyData(command, readSettings(process.env), folder));
+  }
   throw new SetupError(USAGE);
 }
 

@@ -12,7 +12,7 @@ export interface Context {
   settings: Settings;
   db: Db;
   /** Overwrites what deleted rows left behind in the database's files. */
-  scrubDatabase(this: void): Promise<void>;
+  scrubDatabase: () => Promise<void>;
   /** Clean files only. Every key starts with `<raceId>/`. */
   files: FileStore;
   /** The private folder for originals and work in progress. Each race has `<holdingDir>/<raceId>/`. */

@@ -1,26 +1,45 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { type Database, openPostgres, openSqlite } from './db/database';
-import { diskStore } from './files/diskStore';
+import { type Database, type Db, openPostgres, openSqlite } from './db/database';
+import { diskStore, unlessMissing } from './files/diskStore';
 import type { FileStore } from './files/fileStore';
 import { type Settings, SetupError } from './settings';
 
 export const DATABASE_FILE = 'race-story.sqlite';
 export const FILES_FOLDER = 'files';
 
-/** Opens the database and the files that the settings name. */
-export async function openStorage({
-  dataDir,
-  databaseUrl,
-}: Pick<Settings, 'dataDir' | 'databaseUrl'>): Promise<{ database: Database; files: FileStore }> {
-  try {
-    await fs.mkdir(dataDir, { recursive: true, mode: 0o700 });
-    const database = await (databaseUrl ? openPostgres(databaseUrl) : openSqlite(path.join(dataDir, DATABASE_FILE)));
-    return { database, files: diskStore(path.join(dataDir, FILES_FOLDER)) };
-  } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
+/** The sweep removes files that no row refers to. With the wrong database, that would be all of them. */
+async function requireMatchingFiles(db: Db, files: FileStore, dataDir: string): Promise<void> {
+  const { id } = await db.selectFrom('identity').select('id').executeTakeFirstOrThrow();
+  const marker = path.join(dataDir, 'database-id');
+  const known = await unlessMissing(fs.readFile(marker, 'utf8'));
+  if (known === id) return;
+  if (known && (await files.list('')).length > 0) {
     throw new SetupError(
-      `Could not open the stored data (${message || code}). Check ${databaseUrl ? 'DATABASE_URL and ' : ''}DATA_DIR.`,
+      `The files in ${dataDir} belong to another database. Check DATABASE_URL and DATA_DIR. ` +
+        'To move between databases, run backup with the old settings, then restore into a new DATA_DIR.',
     );
   }
+  await fs.writeFile(marker, id, { flush: true });
+}
+
+async function openDatabase({ dataDir, databaseUrl }: Settings): Promise<Database> {
+  try {
+    await fs.mkdir(dataDir, { recursive: true, mode: 0o700 });
+    return await (databaseUrl ? openPostgres(databaseUrl) : openSqlite(path.join(dataDir, DATABASE_FILE)));
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    const advice = message.includes('corrupted migrations')
+      ? 'A newer release wrote it, so run that one'
+      : `Check ${databaseUrl ? 'DATABASE_URL and ' : ''}DATA_DIR`;
+    throw new SetupError(`Could not open the stored data (${message || code}). ${advice}.`);
+  }
+}
+
+/** Opens the database and the files that the settings name. */
+export async function openStorage(settings: Settings): Promise<{ database: Database; files: FileStore }> {
+  const database = await openDatabase(settings);
+  const files = diskStore(path.join(settings.dataDir, FILES_FOLDER));
+  await requireMatchingFiles(database.db, files, settings.dataDir);
+  return { database, files };
 }

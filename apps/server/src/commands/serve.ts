@@ -9,7 +9,7 @@ import { openStorage } from '../storage';
 interface ServeOptions {
   buildDir: string;
   demo: boolean;
-  print(this: void, line: string): void;
+  print: (line: string) => void;
 }
 
 function explainListenError(error: unknown, { host, port }: Settings): never {

@@ -13,7 +13,8 @@ export interface Database {
 /** Opens a file, or `:memory:`, and brings it to the present format. */
 export async function openSqlite(file: string): Promise<Database> {
   const { default: Sqlite } = await import('better-sqlite3');
-  const database = new Sqlite(file);
+  // Waiting for a lock stops the whole process. Only a backup's read can hold one, and only `scrub` waits for it.
+  const database = new Sqlite(file, { timeout: 200 });
   for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
     database.pragma(pragma);
   }

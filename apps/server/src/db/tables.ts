@@ -74,6 +74,8 @@ export interface JobRow {
 }
 
 export interface Tables extends MomentTables, ExportTables {
+  /** One row: the name that ties this database to its folder of files. */
+  identity: { id: string };
   users: UserRow;
   sessions: SessionRow;
   signInCodes: { email: string; codeHash: string; tries: number; expiresAt: string };

@@ -18,7 +18,8 @@ export function removeTree(target: string): Promise<void> {
   return fs.rm(target, { recursive: true, force: true, maxRetries: 3 });
 }
 
-async function flush(target: string): Promise<void> {
+/** Waits until a file, or a folder’s list of names, is on the disk. */
+export async function flush(target: string): Promise<void> {
   const handle = await fs.open(target);
   await handle.sync().finally(() => handle.close());
 }

@@ -19,7 +19,7 @@ export interface JobKind {
 export interface JobRunner {
   start(): void;
   /** Looks for due and cancelled jobs now, not at the next poll. */
-  wake(this: void): void;
+  wake: () => void;
   /** Aborts running jobs and hands them back to the queue. */
   stop(): Promise<void>;
 }

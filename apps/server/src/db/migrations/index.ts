@@ -1,6 +1,7 @@
 import { type Kysely, type Migration, Migrator } from 'kysely';
 import { createAccountTables } from './001/accounts';
 import { createExportTable } from './001/exports';
+import { createIdentity } from './001/identity';
 import { createJobTable } from './001/jobs';
 import { createMomentTables } from './001/moments';
 import { createRaceTables } from './001/races';
@@ -8,6 +9,7 @@ import { createRaceTables } from './001/races';
 /** A released migration never changes. A new format is a new entry. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>) => Promise<void>> = {
   '001': async (db) => {
+    await createIdentity(db);
     await createAccountTables(db);
     await createRaceTables(db);
     await createMomentTables(db);
