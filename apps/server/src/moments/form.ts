@@ -1,6 +1,5 @@
-import { createWriteStream } from 'node:fs';
+import fs from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import type { Multipart, MultipartFile } from '@fastify/multipart';
 import { type NewMoment, newMomentSchema } from '@race-story/core/api';
 import type { FastifyRequest } from 'fastify';
@@ -69,7 +68,7 @@ export async function readMomentForm(
     async fetchFile(folder) {
       await requireDiskRoom(ctx, statedBytes);
       const original = path.join(folder, 'original');
-      await pipeline(readWithinLimit(file, kind), createWriteStream(original, { mode: 0o600 }));
+      await fs.writeFile(original, readWithinLimit(file, kind), { mode: 0o600 });
       if (await nextPart(parts)) throw new Refusal('bad_input', FILE_LAST);
       allowSlowWork(request);
       return original;
@@ -85,6 +84,6 @@ async function* readWithinLimit({ file }: MultipartFile, kind: 'photo' | 'clip')
       yield chunk;
     }
   } catch (error) {
-    throw file.errored === error ? unreadable() : error;
+    throw error instanceof Refusal ? error : unreadable();
   }
 }

@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@race-story/core/api';
-import { Server as TusServer, type ServerOptions } from '@tus/server';
+import { ERRORS, Server as TusServer, type ServerOptions } from '@tus/server';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { originOf } from '../http/origin';
@@ -35,6 +35,15 @@ const ON_AN_UPLOAD = [
   { method: 'DELETE', summary: 'Give an upload up', response: NO_CONTENT },
 ] as const;
 
+/** tus writes its errors as plain text. Thrown instead, they become refusals like any other. */
+class RefusingTusServer extends TusServer {
+  override write(...reply: Parameters<TusServer['write']>): ReturnType<TusServer['write']> {
+    const [, , status, text = ''] = reply;
+    if (status >= 400) throw new Refusal(TUS_REFUSALS[status] ?? 'bad_input', text.trim());
+    return super.write(...reply);
+  }
+}
+
 /** tus only carries bytes. A finished upload becomes a moment through `POST /races/:id/moments`. */
 export const uploadRoutes: Routes = async (app, { ctx }) => {
   const creations = new WeakMap<object, { request: FastifyRequest; caller: Caller }>();
@@ -44,7 +53,7 @@ export const uploadRoutes: Routes = async (app, { ctx }) => {
     return creation;
   }
 
-  const tus = new TusServer({
+  const tus = new RefusingTusServer({
     path: '/uploads',
     datastore: new HoldingStore(ctx),
     allowedOrigins: [],
@@ -56,10 +65,10 @@ export const uploadRoutes: Routes = async (app, { ctx }) => {
       await admitUpload(ctx, request, caller, upload);
       return {};
     },
-    // Thrown on, so that the reply is a refusal like any other.
     onResponseError(_tusRequest, error) {
       if (!('status_code' in error)) throw error;
-      throw new Refusal(TUS_REFUSALS[error.status_code] ?? 'bad_input', error.body.trim());
+      // An aborted request was overtaken by a newer one, and its sender only has to ask for the offset again.
+      return error === ERRORS.ABORTED ? ERRORS.INVALID_OFFSET : undefined;
     },
   });
 

@@ -34,7 +34,8 @@ export class HoldingStore extends DataStore {
   override async write(bytes: Readable, id: string, offset: number): Promise<number> {
     const upload = await this.require(id);
     try {
-      return await this.append(upload, bytes, offset);
+      // Destroying the stream would make tus report an abort in place of the real fault.
+      return await this.append(upload, bytes.iterator({ destroyOnReturn: false }), offset);
     } catch (error) {
       if (['disk_full', 'not_found'].includes(toRefusal(error).code)) await dropUpload(this.ctx, upload);
       throw error;
