@@ -39,6 +39,14 @@ interface UploadCardProps {
 export function UploadCard({ row, onRetry, onDelete }: UploadCardProps) {
   const { status } = row;
   const titleId = `${cardId(row.id)}-title`;
+  // A problem takes a sentence to explain, so it gets the card's whole width.
+  const isProblem = status.tone === 'problem';
+  const statusLine = (
+    <p class="upload-status">
+      <Icon path={TONE_ICONS[status.tone]} size={18} />
+      {status.label}
+    </p>
+  );
   return (
     <li id={cardId(row.id)} class={`upload tone-${status.tone}`}>
       <Thumbnail row={row} />
@@ -51,17 +59,15 @@ export function UploadCard({ row, onRetry, onDelete }: UploadCardProps) {
             <bdi>{row.caption}</bdi>
           </p>
         )}
-        <p class="upload-status">
-          <Icon path={TONE_ICONS[status.tone]} size={18} />
-          {status.label}
-        </p>
+        {!isProblem && statusLine}
       </div>
       <button type="button" class="upload-delete" aria-describedby={titleId} onClick={onDelete}>
         <Icon path={ICON_BIN} />
         Delete
       </button>
-      {(status.note || status.progress !== undefined) && (
+      {(isProblem || status.note || status.progress !== undefined) && (
         <div class="upload-foot">
+          {isProblem && statusLine}
           {status.note && <p class="upload-note">{status.note}</p>}
           {status.progress !== undefined && <progress value={status.progress} aria-label="Progress" />}
           {status.canRetry && (

@@ -43,6 +43,11 @@ export function putFullFile(deviceSecret: string, momentId: string, uploadId: st
   });
 }
 
+/** Has the server drop the part of a file that it holds. */
+export function abandonUpload(pass: GuestPass, uploadUrl: string): Promise<void> {
+  return request('DELETE', uploadUrl, { headers: { ...guestHeaders(pass), 'Tus-Resumable': '1.0.0' } });
+}
+
 /** The device's moments in one race, or in every race. */
 export async function listOwnMoments(deviceSecret: string, raceId: string | null): Promise<GuestMoment[]> {
   const path = `/guest/moments${raceId ? `?raceId=${raceId}` : ''}`;

@@ -18,24 +18,23 @@ export interface Attempt {
 /** Takes a parcel one step further. Resolves to the moment as the server has it, or null if it has none yet. */
 export type Deliver = (parcel: Parcel, attempt: Attempt) => Promise<Moment | null>;
 
-interface SmallPhoto {
-  copy: Blob | null;
-  capturedAt: string | null;
+/** Decoding 12 megapixels takes a slow phone a second, so a retry reuses the result. */
+const smallCopies = new WeakMap<File, Blob>();
+
+async function shrink(photo: File, attempt: Attempt): Promise<Blob | null> {
+  const copy = smallCopies.get(photo) ?? (await makeSmallCopy(photo));
+  if (!copy) return null;
+  smallCopies.set(photo, copy);
+  attempt.onPreview(copy);
+  return copy;
 }
 
-/** Decoding 12 megapixels takes a slow phone a second, so a retry reuses the result. */
-const smallPhotos = new WeakMap<File, SmallPhoto>();
-
-async function shrink(photo: File, attempt: Attempt): Promise<SmallPhoto> {
-  const known = smallPhotos.get(photo);
-  if (known) return known;
-  const [copy, capturedAt] = await Promise.all([
-    makeSmallCopy(photo),
-    loadCaptureTime().then(({ readCaptureTime }) => readCaptureTime(photo)),
-  ]);
-  if (copy) attempt.onPreview(copy);
-  smallPhotos.set(photo, { copy, capturedAt });
-  return { copy, capturedAt };
+/** A reader that will not load is no reason to hold the photo back: the full file brings its capture time too. */
+function findCaptureTime(photo: File): Promise<string | undefined> {
+  return loadCaptureTime().then(
+    async ({ readCaptureTime }) => (await readCaptureTime(photo)) ?? undefined,
+    () => undefined,
+  );
 }
 
 function post(parcel: Parcel, fields: Partial<NewMoment>, file?: Blob, attempt?: Attempt): Promise<Moment> {
@@ -49,8 +48,8 @@ function post(parcel: Parcel, fields: Partial<NewMoment>, file?: Blob, attempt?:
 
 async function sendSmallPhoto(parcel: Parcel, photo: File, attempt: Attempt): Promise<Moment | null> {
   if (photo.size <= SMALL_COPY_BYTES) return post(parcel, {}, photo, attempt);
-  const { copy, capturedAt } = await shrink(photo, attempt);
-  if (copy) return post(parcel, { copy: 'small', capturedAt: capturedAt ?? undefined }, copy, attempt);
+  const [copy, capturedAt] = await Promise.all([shrink(photo, attempt), findCaptureTime(photo)]);
+  if (copy) return post(parcel, { copy: 'small', capturedAt }, copy, attempt);
   attempt.save({ sendAsItIs: true });
   return null;
 }

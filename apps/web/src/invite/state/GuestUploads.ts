@@ -1,6 +1,6 @@
 import type { Moment } from '@race-story/core/api';
 import type { GuestDevice } from '../device/memory';
-import { deleteOwnMoment, listOwnMoments } from '../net/guestApi';
+import { abandonUpload, deleteOwnMoment, listOwnMoments } from '../net/guestApi';
 import type { OutboxEntry } from '../outbox/entry';
 import type { Outbox, OutboxEvent } from '../outbox/Outbox';
 import { Store } from './Store';
@@ -57,7 +57,10 @@ export class GuestUploads extends Store<UploadsState> {
   }
 
   discardParcel(id: string): void {
+    const parcel = this.outbox.entries.find((entry) => entry.parcel.id === id)?.parcel;
     this.outbox.withdraw(id);
+    // With no signal this fails, and the server's sweep of stale uploads does it later.
+    if (parcel?.uploadUrl) abandonUpload(parcel, parcel.uploadUrl).catch(() => undefined);
     this.tell(null);
     // If only the replies were being lost, the server has the moment, and the guest needs to see that to delete it.
     void this.refresh();

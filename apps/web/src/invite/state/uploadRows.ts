@@ -26,10 +26,11 @@ export interface UploadRow {
   status: RowStatus;
 }
 
-const percent = (fraction: number) => `${Math.floor(fraction * 100)}%`;
+/** Stops short of 100, because bytes that have left the browser have not yet arrived. */
+export const percent = (fraction: number) => `${Math.floor(fraction * 99)}%`;
 
 function safekeeping({ stored }: OutboxEntry): string {
-  return stored ? 'It’s safe on this device until there is signal.' : 'Keep this page open until there is signal.';
+  return stored ? 'It’s saved on this device, so it won’t be lost.' : 'Keep this page open, or it will be lost.';
 }
 
 function parcelStatus(entry: OutboxEntry): RowStatus {

@@ -31,7 +31,7 @@
   gap: var(--space-md);
   max-width: 34rem;
   margin: auto;
-  padding: var(--space-xs) var(--space-xl);
+  padding: var(--space-xs) var(--space-lg);
   border: 2px solid var(--tone);
   border-radius: 32px;
   background: var(--tone-tint);
@@ -40,7 +40,14 @@
   animation: drop 0.15s ease-out;
 }
 
+.pill span {
+  flex: none;
+  font-size: var(--text-sm);
+  font-weight: 600;
+}
+
 .pill p {
+  flex: 1;
   min-height: 40px;
   align-content: center;
   color: var(--grey-700);

@@ -71,7 +71,6 @@
   top: 16px;
   left: 43px;
   padding: 0 var(--space-xs);
-  background: var(--white);
   color: var(--grey-600);
   pointer-events: none;
   transition:
@@ -81,6 +80,7 @@
 
 .field :is(:focus, :not(:placeholder-shown)) + label {
   top: -0.75em;
+  background: var(--white);
   color: var(--navy);
   font-size: var(--text-sm);
   font-weight: 600;
@@ -196,7 +196,7 @@
 
 .ideas button {
   min-height: var(--target);
-  padding: var(--space-xs) var(--space-sm);
+  padding: var(--space-xs);
   border: 1px solid var(--grey-300);
   border-radius: 22px;
   background: var(--grey-50);

@@ -100,6 +100,10 @@
   font-weight: 600;
 }
 
+.upload-foot .upload-status {
+  font-size: var(--text-md);
+}
+
 .upload-status .icon {
   margin-top: calc(0.75em - 9px);
 }
