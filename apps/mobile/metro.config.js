@@ -1,3 +1,8 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+// The music is shared with the server, so it lies outside every workspace.
+config.watchFolders.push(path.join(__dirname, '../../assets'));
+
+module.exports = config;

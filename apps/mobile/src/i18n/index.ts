@@ -6,6 +6,7 @@ import { profileStrings } from '../screens/Profile/strings';
 import { raceDetailStrings } from '../screens/RaceDetail/strings';
 import { raceFormStrings } from '../screens/RaceForm/strings';
 import { racesStrings } from '../screens/Races/strings';
+import { replayStrings } from '../screens/Replay/strings';
 import { signInStrings } from '../screens/SignIn/strings';
 import { commonStrings } from './common';
 
@@ -18,6 +19,7 @@ const english = {
   raceDetail: raceDetailStrings,
   raceForm: raceFormStrings,
   races: racesStrings,
+  replay: replayStrings,
   signIn: signInStrings,
 } as const;
 

@@ -8,6 +8,7 @@ import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { RaceDetailScreen } from '../screens/RaceDetail/RaceDetailScreen';
 import { RaceFormScreen } from '../screens/RaceForm/RaceFormScreen';
 import { RacesScreen } from '../screens/Races/RacesScreen';
+import { ReplayScreen } from '../screens/Replay/ReplayScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { useSession } from '../store/session';
 import { palette } from '../styles/theme';
@@ -18,6 +19,9 @@ import { SignedInWork } from './SignedInWork';
 const Stack = createNativeStackNavigator<RouteParams>();
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: palette.navy, background: palette.white } };
+
+/** The replay may be turned on its side, and a swipe from the edge drags its map, not the screen. */
+const REPLAY_OPTIONS = { orientation: 'all', gestureEnabled: false, animation: 'fade' } as const;
 
 export function RootStack() {
   const isSignedIn = useSession((session) => session.token !== null);
@@ -43,6 +47,7 @@ export function RootStack() {
             <Stack.Screen name="Races" component={RacesScreen} />
             <Stack.Screen name="RaceForm" component={RaceFormScreen} />
             <Stack.Screen name="RaceDetail" component={RaceDetailScreen} />
+            <Stack.Screen name="Replay" component={ReplayScreen} options={REPLAY_OPTIONS} />
             <Stack.Screen name="Pro" component={ProScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
           </>

@@ -1,1 +1,2 @@
 export { allowSoundWhenSilenced } from './session';
+export { useMusic, type MusicCue } from './useMusic';

@@ -1,0 +1,3 @@
+import type { Race } from '@race-story/core/api';
+
+export const MomentsTab: (props: { race: Race }) => null = () => null;
