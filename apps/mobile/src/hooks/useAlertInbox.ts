@@ -7,8 +7,7 @@ import { ALERTS_POLL_MS } from '../constants/timing';
 import { accountApi } from '../services/api/account';
 import { notify, onNotificationTap } from '../services/notifications';
 import { useAccount } from './queries/account';
-import { momentsKey } from './queries/moments';
-import { raceKeys } from './queries/races';
+import { momentsKey, raceKeys } from './queries/keys';
 
 const alertsKey = ['alerts'] as const;
 

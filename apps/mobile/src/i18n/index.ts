@@ -1,6 +1,9 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { mapStrings } from '../components/map/strings';
+import { momentReviewStrings } from '../screens/MomentReview/strings';
+import { momentsStrings } from '../screens/Moments/strings';
+import { moveMomentStrings } from '../screens/MoveMoment/strings';
 import { proStrings } from '../screens/Pro/strings';
 import { profileStrings } from '../screens/Profile/strings';
 import { raceDetailStrings } from '../screens/RaceDetail/strings';
@@ -14,6 +17,9 @@ import { commonStrings } from './common';
 const english = {
   common: commonStrings,
   map: mapStrings,
+  momentReview: momentReviewStrings,
+  moments: momentsStrings,
+  moveMoment: moveMomentStrings,
   pro: proStrings,
   profile: profileStrings,
   raceDetail: raceDetailStrings,

@@ -3,6 +3,8 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useOpenWith } from '../hooks/useOpenWith';
+import { MomentReviewScreen } from '../screens/MomentReview/MomentReviewScreen';
+import { MoveMomentScreen } from '../screens/MoveMoment/MoveMomentScreen';
 import { ProScreen } from '../screens/Pro/ProScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { RaceDetailScreen } from '../screens/RaceDetail/RaceDetailScreen';
@@ -47,6 +49,8 @@ export function RootStack() {
             <Stack.Screen name="Races" component={RacesScreen} />
             <Stack.Screen name="RaceForm" component={RaceFormScreen} />
             <Stack.Screen name="RaceDetail" component={RaceDetailScreen} />
+            <Stack.Screen name="MomentReview" component={MomentReviewScreen} />
+            <Stack.Screen name="MoveMoment" component={MoveMomentScreen} options={{ gestureEnabled: false }} />
             <Stack.Screen name="Replay" component={ReplayScreen} options={REPLAY_OPTIONS} />
             <Stack.Screen name="Pro" component={ProScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />

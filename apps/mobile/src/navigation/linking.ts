@@ -1,9 +1,16 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import type { RouteParams } from './routes';
+import type { RaceTab, RouteParams } from './routes';
 
-/** Screens that are opened from a race. A link to one puts that race under it, so Back leads there. */
-const ABOVE_A_RACE: string[] = ['MomentReview', 'Replay', 'ShareCards', 'RaceForm', 'Pro'];
+/** Screens that are opened from a race's tab. A link to one puts that tab under it, so Back leads there. */
+const OPENED_FROM: Partial<Record<string, RaceTab>> = {
+  MomentReview: 'moments',
+  MoveMoment: 'moments',
+  ShareCards: 'share',
+  Replay: 'overview',
+  RaceForm: 'overview',
+  Pro: 'overview',
+};
 
 export const linking: LinkingOptions<RouteParams> = {
   prefixes: [createURL('/')],
@@ -15,6 +22,7 @@ export const linking: LinkingOptions<RouteParams> = {
       RaceForm: 'race-form/:raceId?',
       RaceDetail: 'races/:raceId',
       MomentReview: 'races/:raceId/moments/:momentId',
+      MoveMoment: 'races/:raceId/moments/:momentId/move',
       Replay: 'races/:raceId/replay',
       ShareCards: 'races/:raceId/cards',
       Pro: 'pro/:raceId?',
@@ -27,7 +35,8 @@ export const linking: LinkingOptions<RouteParams> = {
     if (!target || target.name === 'Races' || target.name === 'SignIn') return state;
 
     const { raceId } = (target.params ?? {}) as { raceId?: string };
-    const race = raceId && ABOVE_A_RACE.includes(target.name) ? [{ name: 'RaceDetail', params: { raceId } }] : [];
+    const tab = OPENED_FROM[target.name];
+    const race = raceId && tab ? [{ name: 'RaceDetail', params: { raceId, tab } }] : [];
     const routes = [{ name: 'Races' }, ...race, target];
     return { index: routes.length - 1, routes };
   },

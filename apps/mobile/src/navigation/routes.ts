@@ -9,6 +9,7 @@ export type RouteParams = {
   RaceForm: { raceId?: string } | undefined;
   RaceDetail: { raceId: string; tab?: RaceTab };
   MomentReview: { raceId: string; momentId: string };
+  MoveMoment: { raceId: string; momentId: string };
   Replay: { raceId: string };
   ShareCards: { raceId: string };
   Pro: { raceId?: string } | undefined;

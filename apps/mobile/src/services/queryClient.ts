@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
-import { useSession } from '../store/session';
+import { Image } from 'expo-image';
+import { onSessionEnd } from '../store/session';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -53,9 +54,8 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
   },
 };
 
-// Nothing of one account may be seen by the next.
-useSession.subscribe((session, before) => {
-  if (!before.token || session.token === before.token) return;
+onSessionEnd(() => {
   queryClient.clear();
   void persister.removeClient();
+  void Image.clearDiskCache();
 });

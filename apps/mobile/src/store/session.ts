@@ -28,3 +28,10 @@ export function startSession(token: string): void {
 export function endSession(endedBy: SessionEnd): void {
   useSession.setState({ token: null, endedBy });
 }
+
+/** Nothing of one account may be seen by the next, so whatever holds its data empties itself here. */
+export function onSessionEnd(forget: () => void): void {
+  useSession.subscribe((session, before) => {
+    if (before.token && session.token !== before.token) forget();
+  });
+}

@@ -30,6 +30,7 @@ const variants = StyleSheet.create({
   small: { fontFamily: fonts.regular, fontSize: fontSize.sm, lineHeight: 21, color: palette.grey600 },
   smallStrong: { fontFamily: fonts.semibold, fontSize: fontSize.sm, lineHeight: 21, color: palette.navy },
   caption: { fontFamily: fonts.regular, fontSize: fontSize.xs, lineHeight: 18, color: palette.grey600 },
+  captionStrong: { fontFamily: fonts.semibold, fontSize: fontSize.xs, lineHeight: 18, color: palette.navy },
   label: {
     fontFamily: fonts.semibold,
     fontSize: fontSize.xs,

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { ProblemText } from './Notice';
 
-interface Labelling {
+export interface Labelling {
   label: string;
   icon: IconName;
   error?: string;

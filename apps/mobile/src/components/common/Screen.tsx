@@ -53,13 +53,18 @@ export function Screen({ title, isHome, actions, footer, children }: Props) {
       </View>
       <KeyboardAvoidingView role="main" behavior="padding" style={layout.fill}>
         <View style={layout.fill}>{children}</View>
-        {footer ? (
-          <View style={styles.footerEdge}>
-            <View style={[layout.column, styles.footer]}>{footer}</View>
-          </View>
-        ) : null}
+        {footer ? <FootBar>{footer}</FootBar> : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
+  );
+}
+
+/** Holds the main actions under whatever scrolls. */
+export function FootBar({ children }: { children: ReactNode }) {
+  return (
+    <View style={styles.footerEdge}>
+      <View style={[layout.column, styles.footer]}>{children}</View>
+    </View>
   );
 }
 

@@ -1,12 +1,4 @@
-import {
-  clamp,
-  formatKm,
-  toScreen,
-  worldAtDistance,
-  type MapPoint,
-  type ProjectedLine,
-  type RouteLine,
-} from '@race-story/core';
+import { toScreen, worldAtDistance, type MapPoint, type ProjectedLine, type RouteLine } from '@race-story/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,11 +7,10 @@ import Animated, { useAnimatedStyle, useDerivedValue, useSharedValue } from 'rea
 import { scheduleOnRN } from 'react-native-worklets';
 import { palette, radius, shadow } from '../../styles/theme';
 import { Icon } from '../common';
-import { sliderProps } from './sliderProps';
+import { distanceControl } from './distanceControl';
 import type { MapView } from './useMapView';
 
 const TARGET = 56;
-const STEP_M = 100;
 
 interface Props {
   view: MapView;
@@ -62,21 +53,11 @@ export function MomentMarker({ view: { camera, viewport }, line, projected, dist
     [onDrag, onScreen, grabbedAt, isHeld],
   );
 
-  const fromM = line.distM[0] ?? 0;
-  const toM = line.distM.at(-1) ?? 0;
-  const controls = sliderProps((steps) => onStep?.(clamp(distM + steps * STEP_M, fromM, toM)));
-  const slider = {
-    ...controls,
-    'aria-label': t('marker'),
-    'aria-valuemin': Math.round(fromM),
-    'aria-valuemax': Math.round(toM),
-    'aria-valuenow': Math.round(distM),
-    'aria-valuetext': formatKm(distM, 2),
-  };
+  const slider = onStep && distanceControl(t('marker'), distM, line.distM.at(-1) ?? 0, onStep);
 
   return (
     <GestureDetector gesture={drag}>
-      <Animated.View {...(onStep && slider)} style={[styles.target, !onDrag && styles.fixed, placed]}>
+      <Animated.View {...slider} style={[styles.target, !onDrag && styles.fixed, placed]}>
         {onDrag && <View style={styles.halo} />}
         <View style={styles.marker}>
           <Icon name={onDrag ? 'move' : 'heart'} size={16} />

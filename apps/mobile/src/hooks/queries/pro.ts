@@ -1,7 +1,7 @@
 import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { proApi } from '../../services/api/pro';
 import { billing } from '../../services/billing';
-import { raceKeys } from './races';
+import { raceKeys } from './keys';
 
 const purchasesKey = ['purchases'] as const;
 const priceKey = (raceId: string) => ['price', raceId] as const;

@@ -1,16 +1,8 @@
 import type { Race, RaceChanges } from '@race-story/core/api';
 import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { MOMENTS_POLL_MS } from '../../constants/timing';
+import { COUNTS_POLL_MS, MOMENTS_POLL_MS } from '../../constants/timing';
 import { type LinkAction, racesApi } from '../../services/api/races';
-import { momentsKey } from './moments';
-import { routeKeys } from './route';
-
-export const raceKeys = {
-  /** Invalidate this to refresh the list and every race, for instance after a race's counts change. */
-  all: ['races'] as const,
-  list: ['races', 'list'] as const,
-  one: (raceId: string) => ['races', 'one', raceId] as const,
-};
+import { momentsKey, raceKeys, routeKeys } from './keys';
 
 /** Shows a race that the server has just returned on every screen. */
 export function storeRace(client: QueryClient, race: Race): void {
@@ -40,7 +32,7 @@ export function useRace(raceId: string) {
     queryFn: () => racesApi.get(raceId),
     initialData: () => client.getQueryData<Race[]>(raceKeys.list)?.find(({ id }) => id === raceId),
     initialDataUpdatedAt: 0,
-    refetchInterval: MOMENTS_POLL_MS,
+    refetchInterval: COUNTS_POLL_MS,
     meta: { offline: true },
   });
 }

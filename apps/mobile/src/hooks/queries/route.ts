@@ -1,11 +1,9 @@
-import type { Race } from '@race-story/core/api';
+import { decodeRouteView } from '@race-story/core';
+import type { OwnerRoute, Race } from '@race-story/core/api';
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { racesApi } from '../../services/api/races';
-
-export const routeKeys = {
-  ofRace: (raceId: string) => ['route', raceId] as const,
-  version: (race: Race) => ['route', race.id, race.routeVersion, race.trimEnds] as const,
-};
+import { routeKeys } from './keys';
 
 /** The race's whole and shared route, or null for a race that has none yet. */
 export function useOwnerRoute(race: Race) {
@@ -19,4 +17,11 @@ export function useOwnerRoute(race: Race) {
       query?.queryKey[1] === race.id && query.queryKey[2] === race.routeVersion ? previous : undefined,
     meta: { offline: true },
   });
+}
+
+export function useRouteLines({ whole, shared }: OwnerRoute) {
+  return {
+    whole: useMemo(() => decodeRouteView(whole), [whole]),
+    shared: useMemo(() => decodeRouteView(shared), [shared]),
+  };
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { AppText, Button, ConfirmedButton, Section, Sheet, showToast } from '../../components/common';
 import { useChangeLink } from '../../hooks/queries/races';
-import { palette } from '../../styles/theme';
+import { layout, palette } from '../../styles/theme';
 import { LinkBox } from './LinkBox';
 import { styles } from './styles';
 
@@ -24,14 +24,14 @@ export function InviteLinkSection({ race }: { race: Race }) {
   return (
     <Section icon="people-outline" title={t('title')} about={t('about')}>
       <LinkBox url={race.inviteUrl} name={t('name')} words={t('words', { name: race.name })} />
-      <View style={styles.buttons}>
+      <View style={layout.buttons}>
         <Button
           compact
           variant="quiet"
           icon="qr-code-outline"
           label={t('qr')}
           onPress={() => setShowsCode(true)}
-          style={styles.sharedButton}
+          style={layout.sharedButton}
         />
         <ConfirmedButton
           icon="refresh-outline"
@@ -39,7 +39,7 @@ export function InviteLinkSection({ race }: { race: Race }) {
           title={t('replaceTitle')}
           message={t('replaceMessage')}
           action={replace}
-          style={styles.sharedButton}
+          style={layout.sharedButton}
         />
       </View>
       <AppText variant="caption" centred>

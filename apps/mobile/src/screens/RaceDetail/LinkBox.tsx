@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, showFailure, showToast } from '../../components/common';
 import { canShareLinks, copyLink, shareLink } from '../../services/links';
+import { layout } from '../../styles/theme';
 import { styles } from './styles';
 
 interface Props {
@@ -29,7 +30,7 @@ export function LinkBox({ url, name, words }: Props) {
           {url}
         </AppText>
       </View>
-      <View style={styles.buttons}>
+      <View style={layout.buttons}>
         {canShare && (
           <Button
             compact
@@ -37,7 +38,7 @@ export function LinkBox({ url, name, words }: Props) {
             label={t('share')}
             spokenLabel={t('shareNamed', { name })}
             onPress={() => void shareLink(url, words).catch(showFailure)}
-            style={styles.sharedButton}
+            style={layout.sharedButton}
           />
         )}
         <Button
@@ -47,7 +48,7 @@ export function LinkBox({ url, name, words }: Props) {
           label={t('copy')}
           spokenLabel={t('copyNamed', { name })}
           onPress={() => void copy().catch(showFailure)}
-          style={styles.sharedButton}
+          style={layout.sharedButton}
         />
       </View>
     </>

@@ -53,7 +53,7 @@ export function RaceDetailScreen({ route, navigation }: ScreenProps<'RaceDetail'
               onChange={openTab}
             />
             {tab === 'overview' && <OverviewTab key={race.id} race={race} onOpenTab={openTab} />}
-            {tab === 'moments' && <MomentsTab key={race.id} race={race} />}
+            {tab === 'moments' && <MomentsTab key={race.id} race={race} onInvite={() => openTab('share')} />}
             {tab === 'share' && <ShareTab key={race.id} race={race} />}
           </>
         )}

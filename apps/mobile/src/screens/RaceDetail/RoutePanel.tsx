@@ -1,13 +1,12 @@
-import { decodeRouteView, TRIM_METRES } from '@race-story/core';
+import { TRIM_METRES } from '@race-story/core';
 import type { OwnerRoute, Race } from '@race-story/core/api';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Notice, QueryView, showFailure, ToggleRow } from '../../components/common';
 import { CourseMap, HeightProfile } from '../../components/map';
 import { useChangeRace } from '../../hooks/queries/races';
-import { useOwnerRoute } from '../../hooks/queries/route';
+import { useOwnerRoute, useRouteLines } from '../../hooks/queries/route';
 import { useOffline } from '../../hooks/useOffline';
 import { styles } from './styles';
 
@@ -45,8 +44,7 @@ export function RoutePanel({ race }: { race: Race }) {
 }
 
 function RoutePicture({ route }: { route: OwnerRoute }) {
-  const whole = useMemo(() => decodeRouteView(route.whole), [route.whole]);
-  const shared = useMemo(() => decodeRouteView(route.shared), [route.shared]);
+  const { whole, shared } = useRouteLines(route);
   return (
     <>
       <CourseMap line={shared} hiddenEnds={whole} />

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { Button, ConfirmedButton, Section, showFailure, showToast } from '../../components/common';
 import { useChangeLink } from '../../hooks/queries/races';
+import { layout } from '../../styles/theme';
 import { linkStatus, missingForStory } from '../../utils/raceStatus';
 import { LinkBox } from './LinkBox';
-import { styles } from './styles';
 
 export function StoryLinkSection({ race }: { race: Race }) {
   const { t } = useTranslation('raceDetail');
@@ -43,14 +43,14 @@ export function StoryLinkSection({ race }: { race: Race }) {
       {shareUrl ? (
         <>
           <LinkBox url={shareUrl} name={t('story.name')} words={t('story.words', { name: race.name })} />
-          <View style={styles.buttons}>
+          <View style={layout.buttons}>
             <Button
               compact
               variant="quiet"
               icon="open-outline"
               label={t('story.open')}
               onPress={() => void Linking.openURL(shareUrl).catch(showFailure)}
-              style={styles.sharedButton}
+              style={layout.sharedButton}
             />
             <ConfirmedButton
               icon="close-circle-outline"
@@ -58,7 +58,7 @@ export function StoryLinkSection({ race }: { race: Race }) {
               title={t('story.revokeTitle')}
               message={t('story.revokeMessage')}
               action={revoke}
-              style={styles.sharedButton}
+              style={layout.sharedButton}
             />
           </View>
         </>

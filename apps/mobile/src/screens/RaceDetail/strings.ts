@@ -5,6 +5,7 @@ export const raceDetailStrings = {
   finishTime: 'Finish time',
   next: {
     label: 'Next step',
+    first: 'One thing first',
     invite: {
       message: 'Send one link, and family and friends can add photos, clips and cheers. They need no app.',
       action: 'Invite supporters',

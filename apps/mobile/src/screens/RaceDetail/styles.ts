@@ -5,8 +5,6 @@ export const styles = StyleSheet.create({
   inset: { padding: space.lg, gap: space.md },
   nextStep: { padding: space.lg, gap: space.sm, borderRadius: radius.card, backgroundColor: palette.limeTint },
   routeSpace: { minHeight: 280 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  sharedButton: { flexGrow: 1, flexBasis: 'auto' },
   address: { padding: space.md, borderRadius: radius.button, backgroundColor: palette.grey100 },
   qr: { alignSelf: 'center', paddingBottom: space.md },
   download: { gap: space.sm },

@@ -2,8 +2,7 @@ import { formatDuration, formatPace, paceSecPerKm, parseFinishTime, RACE_TYPES, 
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { AppText, ChoiceChips, Field, ProblemText } from '../../components/common';
-import { DateField } from './DateField';
+import { AppText, ChoiceChips, Field, PickerField, ProblemText } from '../../components/common';
 import type { RaceFormText, RaceFormValues } from './formValues';
 import { styles } from './styles';
 
@@ -45,7 +44,9 @@ export function DetailFields({ control, distanceM }: Props) {
         autoCapitalize="words"
         autoComplete="off"
       />
-      <DateField
+      <PickerField
+        mode="date"
+        icon="calendar-outline"
         label={t('date')}
         value={date.field.value}
         error={date.fieldState.error?.message}

@@ -66,7 +66,7 @@ export function RaceEditor({ race }: { race?: Race }) {
       )}
       <Button
         needsServer
-        label={t('save')}
+        label={save.routePercent === null ? t('save') : t('sending', { percent: save.routePercent })}
         busy={save.isPending}
         disabled={routeFile.isReading}
         onPress={() => void submit()}

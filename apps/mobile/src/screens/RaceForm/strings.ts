@@ -24,6 +24,7 @@ export const raceFormStrings = {
     unreadable: 'Couldn’t open this file',
   },
   save: 'Save race',
+  sending: 'Sending route… {{percent}}%',
   saved: 'Race saved',
   routeNotSaved: 'The race is saved, but its route is not yet',
   seePro: 'See Pro',

@@ -17,6 +17,4 @@ export const styles = StyleSheet.create({
   },
   wrongBox: { borderColor: palette.red },
   shape: { alignItems: 'center', borderRadius: radius.button, overflow: 'hidden', backgroundColor: palette.mapGround },
-  dateButton: { flex: 1, minHeight: 53, justifyContent: 'center' },
-  calendar: { alignSelf: 'center' },
 });

@@ -1,7 +1,8 @@
 import { type RecordedPoint, toRouteUpload } from '@race-story/core';
 import type { Race } from '@race-story/core/api';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
+import { momentsKey } from '../../hooks/queries/keys';
 import { storeRace } from '../../hooks/queries/races';
 import { toFailure } from '../../services/api/failure';
 import { racesApi } from '../../services/api/races';
@@ -15,6 +16,7 @@ export function useSaveRace(existingId: string | undefined) {
   /** A request to create the race that got no answer, and so may have worked. */
   const unanswered = useRef<{ values: RaceFormValues; earlierIds: string[] } | null>(null);
   const detailsSaved = useRef(false);
+  const [routePercent, setRoutePercent] = useState<number | null>(null);
 
   async function create(values: RaceFormValues): Promise<Race> {
     const races = await racesApi.list();
@@ -33,16 +35,21 @@ export function useSaveRace(existingId: string | undefined) {
 
   const saving = useMutation({
     gcTime: 0,
+    onSettled: () => setRoutePercent(null),
     mutationFn: async ({ values, points }: { values: RaceFormValues; points?: RecordedPoint[] }) => {
       detailsSaved.current = false;
       const race = await (raceId.current ? racesApi.change(raceId.current, values) : create(values));
       raceId.current = race.id;
       detailsSaved.current = true;
       storeRace(client, race);
-      if (points) storeRace(client, await racesApi.putRoute(race.id, toRouteUpload(points)));
+      if (points) {
+        storeRace(client, await racesApi.putRoute(race.id, toRouteUpload(points), setRoutePercent));
+        // A new route places the moments again.
+        void client.invalidateQueries({ queryKey: momentsKey(race.id) });
+      }
       return race.id;
     },
   });
 
-  return { ...saving, onlyRouteFailed: saving.isError && detailsSaved.current };
+  return { ...saving, routePercent, onlyRouteFailed: saving.isError && detailsSaved.current };
 }

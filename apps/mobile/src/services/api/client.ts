@@ -1,6 +1,6 @@
 import axios, { type AxiosRequestConfig } from 'axios';
 import { SERVER_URL } from '../../constants/server';
-import { REQUEST_TIMEOUT_MS, SLOW_REPLY_MS } from '../../constants/timing';
+import { REQUEST_TIMEOUT_MS, SLOW_REPLY_MS, UPLOAD_STALL_MS } from '../../constants/timing';
 import { setOffline } from '../../store/connection';
 import { endSession, useSession } from '../../store/session';
 import { toFailure } from './failure';
@@ -17,7 +17,6 @@ export async function request<Reply = void>(config: AxiosRequestConfig): Promise
     const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...config.headers };
     return (await http.request<Reply>({ ...config, headers })).data;
   } catch (error) {
-    if (axios.isCancel(error)) throw error;
     const failure = toFailure(error);
     if (failure.code === 'unreachable') setOffline(true);
     // A late refusal of an earlier token must not end the session that replaced it.
@@ -25,6 +24,27 @@ export async function request<Reply = void>(config: AxiosRequestConfig): Promise
     throw failure;
   } finally {
     clearTimeout(slowTimer);
+  }
+}
+
+/** As `request`, for a large body. A weak signal is given all the time it needs while bytes keep moving. */
+export async function upload<Reply>(config: AxiosRequestConfig, onProgress: (percent: number) => void): Promise<Reply> {
+  const stalled = new AbortController();
+  const watch = () => setTimeout(() => stalled.abort(), UPLOAD_STALL_MS);
+  let timer = watch();
+  try {
+    return await request<Reply>({
+      ...config,
+      timeout: 0,
+      signal: stalled.signal,
+      onUploadProgress: ({ progress = 0 }) => {
+        clearTimeout(timer);
+        timer = watch();
+        onProgress(Math.floor(progress * 100));
+      },
+    });
+  } finally {
+    clearTimeout(timer);
   }
 }
 

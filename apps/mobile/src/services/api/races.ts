@@ -1,6 +1,5 @@
-import type { Moment, NewRace, OwnerRoute, Race, RaceChanges, RouteUpload } from '@race-story/core/api';
-import { UPLOAD_TIMEOUT_MS } from '../../constants/timing';
-import { path, request } from './client';
+import type { NewRace, OwnerRoute, Race, RaceChanges, RouteUpload } from '@race-story/core/api';
+import { path, request, upload } from './client';
 
 /** `publish` also makes a new share link after `revoke`; `invite` replaces the invite link. */
 export type LinkAction = 'publish' | 'revoke' | 'invite';
@@ -15,7 +14,6 @@ export const racesApi = {
   changeLink: (id: string, action: LinkAction) =>
     request<Race>({ method: 'POST', url: path`/races/${id}/${action}`, data: {} }),
   route: (id: string) => request<OwnerRoute>({ url: path`/races/${id}/route` }),
-  putRoute: (id: string, route: RouteUpload) =>
-    request<Race>({ method: 'PUT', url: path`/races/${id}/route`, data: route, timeout: UPLOAD_TIMEOUT_MS }),
-  moments: async (id: string) => (await request<{ moments: Moment[] }>({ url: path`/races/${id}/moments` })).moments,
+  putRoute: (id: string, route: RouteUpload, onProgress: (percent: number) => void) =>
+    upload<Race>({ method: 'PUT', url: path`/races/${id}/route`, data: route }, onProgress),
 };

@@ -4,3 +4,15 @@ export interface ChosenFile {
   sizeBytes: number;
   read: () => Promise<Uint8Array>;
 }
+
+/** A photo or clip that the owner chose, exactly as it was recorded. */
+export interface ChosenMedia {
+  kind: 'photo' | 'clip';
+  name: string | null;
+  sizeBytes: number;
+  /** For a preview. */
+  uri: string;
+  formPart: Blob;
+  /** Drops the app's copy, which may still say where it was taken. */
+  discard: () => void;
+}

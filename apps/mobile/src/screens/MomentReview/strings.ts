@@ -1,0 +1,30 @@
+export const momentReviewStrings = {
+  title: 'Review moment',
+  left: '{{count}} to review',
+  approve: 'Approve',
+  hide: 'Hide',
+  done: { approved: 'Approved', hidden: 'Hidden from your story', deleted: 'Moment deleted' },
+  move: 'Move position',
+  reason: {
+    capture: 'Placed where you were when it was taken.',
+    written: 'Placed where you were when it was written.',
+    upload: 'Placed where you were when it was sent.',
+    finish: 'It has no time from during the race, so it sits at the finish.',
+    untimed: 'Your route has no times, so moments sit at the finish until you move them.',
+    owner: 'You moved it here.',
+    noRoute: 'It finds its own place once you add your route. You can approve it now.',
+  },
+  flaw: {
+    processing: 'This clip is getting ready to play. Once approved, it joins your story as soon as it’s ready.',
+    failed: 'This clip couldn’t be made playable, so your story won’t show it. Ask for it to be sent again.',
+    small: 'Only a small copy has arrived. The full photo follows if {{name}} opens the invite link again.',
+  },
+  unloadable: 'Couldn’t load this at full size. Check your connection.',
+  download: 'Download full size',
+  downloadSmall: 'Download small copy',
+  remove: {
+    action: 'Delete',
+    title: 'Delete this moment?',
+    message: 'It is deleted for good, for its sender too. To keep it but leave it out of your story, hide it instead.',
+  },
+} as const;
