@@ -10,6 +10,7 @@ import { raceDetailStrings } from '../screens/RaceDetail/strings';
 import { raceFormStrings } from '../screens/RaceForm/strings';
 import { racesStrings } from '../screens/Races/strings';
 import { replayStrings } from '../screens/Replay/strings';
+import { shareCardsStrings } from '../screens/ShareCards/strings';
 import { signInStrings } from '../screens/SignIn/strings';
 import { commonStrings } from './common';
 
@@ -26,6 +27,7 @@ const english = {
   raceForm: raceFormStrings,
   races: racesStrings,
   replay: replayStrings,
+  shareCards: shareCardsStrings,
   signIn: signInStrings,
 } as const;
 

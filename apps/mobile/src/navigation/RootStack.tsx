@@ -11,6 +11,7 @@ import { RaceDetailScreen } from '../screens/RaceDetail/RaceDetailScreen';
 import { RaceFormScreen } from '../screens/RaceForm/RaceFormScreen';
 import { RacesScreen } from '../screens/Races/RacesScreen';
 import { ReplayScreen } from '../screens/Replay/ReplayScreen';
+import { ShareCardsScreen } from '../screens/ShareCards/ShareCardsScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { useSession } from '../store/session';
 import { palette } from '../styles/theme';
@@ -52,6 +53,7 @@ export function RootStack() {
             <Stack.Screen name="MomentReview" component={MomentReviewScreen} />
             <Stack.Screen name="MoveMoment" component={MoveMomentScreen} options={{ gestureEnabled: false }} />
             <Stack.Screen name="Replay" component={ReplayScreen} options={REPLAY_OPTIONS} />
+            <Stack.Screen name="ShareCards" component={ShareCardsScreen} />
             <Stack.Screen name="Pro" component={ProScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
           </>

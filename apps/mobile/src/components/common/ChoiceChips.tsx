@@ -8,12 +8,19 @@ interface Props<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** On one line, after the label. */
+  inline?: boolean;
 }
 
 /** One choice from a few, all in view. */
-export function ChoiceChips<Value extends string>({ label, options, value, onChange }: Props<Value>) {
+export function ChoiceChips<Value extends string>({ label, options, value, onChange, inline }: Props<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.chips}>
+      {inline && (
+        <AppText aria-hidden variant="label" style={styles.label}>
+          {label}
+        </AppText>
+      )}
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -22,7 +29,12 @@ export function ChoiceChips<Value extends string>({ label, options, value, onCha
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={({ pressed }) => [styles.chip, isChosen && styles.chosen, pressed && layout.pressed]}
+            style={({ pressed }) => [
+              styles.chip,
+              inline && styles.even,
+              isChosen && styles.chosen,
+              pressed && layout.pressed,
+            ]}
           >
             <AppText variant="smallStrong" color={isChosen ? palette.white : palette.navy}>
               {option.label}
@@ -46,5 +58,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: palette.grey300,
   },
+  label: { minWidth: 72, alignSelf: 'center' },
+  even: { flexBasis: 0 },
   chosen: { backgroundColor: palette.navy, borderColor: palette.navy },
 });

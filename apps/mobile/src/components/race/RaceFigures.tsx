@@ -1,6 +1,6 @@
 import { formatDuration, formatKm, formatMetres, formatPace } from '@race-story/core';
 import type { Race } from '@race-story/core/api';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StatColumns } from '../common';
 
 const FORMATS = {
@@ -11,12 +11,14 @@ const FORMATS = {
 };
 type Figure = keyof typeof FORMATS;
 
-/** The given figures in columns, in the order given. One that is not known shows a dash. */
-export function RaceFigures<Shown extends Figure>({ of, show }: { of: Pick<Race, Shown>; show: Shown[] }) {
-  const { t } = useTranslation();
-  const stats = show.map((figure) => {
-    const value: number | null = of[figure];
+/** Labels and values, in the order given. A figure that is not known is a dash. */
+export function describeFigures<Shown extends Figure>(race: Pick<Race, Shown>, figures: Shown[]) {
+  return figures.map((figure) => {
+    const value: number | null = race[figure];
     return { label: t(`figures.${figure as Figure}`), value: value === null ? '–' : FORMATS[figure](value) };
   });
-  return <StatColumns stats={stats} />;
+}
+
+export function RaceFigures<Shown extends Figure>({ of, show }: { of: Pick<Race, Shown>; show: Shown[] }) {
+  return <StatColumns stats={describeFigures(of, show)} />;
 }

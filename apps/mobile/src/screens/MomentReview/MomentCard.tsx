@@ -19,13 +19,13 @@ export function MomentCard({ race, moment, pendingCount }: { race: Race; moment:
   const hasQueue = moment.state === 'pending' && pendingCount > 1;
   return (
     <Card flush>
-      <MomentStage moment={moment} onError={() => setIsUnloadable(true)} />
       <View style={styles.tags}>
         <CornerTags
           left={{ label: t(`moments:state.${moment.state}`), tone: TONES[moment.state] }}
           right={hasQueue ? { label: t('left', { count: pendingCount }), tone: 'grey' } : undefined}
         />
       </View>
+      <MomentStage moment={moment} onError={() => setIsUnloadable(true)} />
       <View style={styles.details}>
         <View>
           <AppText role="heading" aria-level={2} variant="heading">

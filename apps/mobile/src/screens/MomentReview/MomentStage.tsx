@@ -34,7 +34,7 @@ export function MomentStage({ moment, onError }: { moment: Moment; onError: () =
   const width = Math.min(screen.width, CONTENT_MAX_WIDTH) - 2 * space.lg;
   const frame = [
     styles.stage,
-    { height: clamp((width * media.height) / media.width, MIN_HEIGHT, screen.height * 0.46) },
+    { height: clamp((width * media.height) / media.width, MIN_HEIGHT, screen.height * 0.43) },
   ];
   if (kind === 'clip' && media.displayUrl && isFocused) {
     return <ClipPlayer uri={media.displayUrl} posterUri={media.thumbUrl} onError={onError} style={frame} />;

@@ -1,9 +1,9 @@
 import type { Race } from '@race-story/core/api';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Button, QueryView, Screen, StatusView } from '../../components/common';
 import { useRaces } from '../../hooks/queries/races';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { ScreenProps } from '../../navigation/routes';
 import { layout } from '../../styles/theme';
 import { isAtFreeLimit } from '../../utils/raceStatus';
@@ -13,13 +13,7 @@ import { styles } from './styles';
 export function RacesScreen({ navigation }: ScreenProps<'Races'>) {
   const { t } = useTranslation('races');
   const races = useRaces();
-  const [isPulled, setIsPulled] = useState(false);
-
-  async function refresh() {
-    setIsPulled(true);
-    await races.refetch();
-    setIsPulled(false);
-  }
+  const pull = usePullToRefresh(races.refetch);
 
   const open = ({ id, counts }: Race) =>
     navigation.navigate('RaceDetail', counts.pending > 0 ? { raceId: id, tab: 'moments' } : { raceId: id });
@@ -42,8 +36,7 @@ export function RacesScreen({ navigation }: ScreenProps<'Races'>) {
             keyExtractor={(race) => race.id}
             renderItem={({ item }) => <RaceCard race={item} onPress={() => open(item)} />}
             ListEmptyComponent={<StatusView icon="flag-outline" title={t('emptyTitle')} message={t('emptyMessage')} />}
-            refreshing={isPulled}
-            onRefresh={() => void refresh()}
+            {...pull}
             contentContainerStyle={[layout.column, styles.list]}
           />
         )}

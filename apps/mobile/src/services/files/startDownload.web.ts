@@ -1,3 +1,3 @@
-export async function startDownload(url: string): Promise<void> {
-  Object.assign(document.createElement('a'), { href: url, download: '' }).click();
+export async function startDownload(url: string, name = ''): Promise<void> {
+  Object.assign(document.createElement('a'), { href: url, download: name }).click();
 }
