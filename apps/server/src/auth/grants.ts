@@ -1,9 +1,18 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { z } from 'zod';
 import type { Context } from '../context';
 import type { SessionRow } from '../db/tables';
 
 // An image tag cannot send a header, so a file's address carries a grant: `<holder id>.<signature>`.
 // It opens one moment or export, and dies with its holder's row, whose hashed secret is the signing key.
+
+/** Anything that is not shaped like a grant reads as none. */
+export const grantQuerySchema = z.object({
+  grant: z
+    .string()
+    .regex(/^\w+\.[\w-]+$/)
+    .catch(''),
+});
 
 export function writeGrant(holderId: string, key: string, subjectId: string): string {
   return `${holderId}.${createHmac('sha256', key).update(subjectId).digest().toString('base64url', 0, 16)}`;

@@ -5,7 +5,7 @@ import { enqueue } from '../jobs/queue';
 import type { JobKind } from '../jobs/runner';
 import { removeTree } from './diskStore';
 
-async function removeEverywhere(ctx: Context, key: string): Promise<void> {
+export async function removeEverywhere(ctx: Context, key: string): Promise<void> {
   await Promise.all([ctx.files.remove(key), removeTree(path.join(ctx.holdingDir, key))]);
 }
 

@@ -39,6 +39,14 @@ export function requirePro(race: RaceRow, feature: string): void {
   if (!race.isPro) throw new Refusal('pro_required', `${feature} comes with Pro for this race`);
 }
 
+/** A story and a poster both need the route and the finish time. */
+export function requireResult(race: RaceRow, action: string): void {
+  const missing = [race.routeVersion === 0 && 'the route', race.finishSeconds === null && 'your finish time'].filter(
+    Boolean,
+  );
+  if (missing.length > 0) throw new Refusal('not_ready', `Add ${missing.join(' and ')} before you ${action}`);
+}
+
 /** Raises the revision, which locks the race until `trx` ends and outdates its cached story. */
 export function lockRace(trx: Trx, raceId: string): Promise<RaceRow> {
   return trx

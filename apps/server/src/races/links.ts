@@ -1,8 +1,7 @@
 import { type Context, timestamp } from '../context';
 import type { RaceRow } from '../db/tables';
-import { Refusal } from '../http/refusal';
 import { randomToken } from '../secrets';
-import { changeRace, updateRace } from './access';
+import { changeRace, requireResult, updateRace } from './access';
 
 export function newShareToken(isPro: boolean): string {
   return randomToken(isPro ? 256 : 128);
@@ -10,10 +9,7 @@ export function newShareToken(isPro: boolean): string {
 
 export function publishRace(ctx: Context, raceId: string): Promise<RaceRow> {
   return changeRace(ctx, raceId, (trx, race) => {
-    const missing = [race.routeVersion === 0 && 'the route', race.finishSeconds === null && 'your finish time'].filter(
-      Boolean,
-    );
-    if (missing.length > 0) throw new Refusal('not_ready', `Add ${missing.join(' and ')} before you publish`);
+    requireResult(race, 'publish');
     const shareToken = race.shareToken ?? newShareToken(race.isPro === 1);
     return updateRace(trx, raceId, { status: 'published', shareToken, shareRevokedAt: null });
   });

@@ -1,15 +1,12 @@
-import fs from 'node:fs/promises';
 import { CLIP_MAX_BYTES, PHOTO_MAX_BYTES } from '@race-story/core';
 import { isWithinRate, type RateRule } from '../auth/rateWindows';
 import type { Context } from '../context';
+import { requireFreeBytes } from '../files/room';
 import { Refusal } from '../http/refusal';
 import { refuse } from '../media/refusals';
 
 /** Filling a Pro race takes 1,300 sends, so all its guests can share one carrier's address and still retry twice. */
 export const SENDS: RateRule = { name: 'sends', max: 4000, windowMs: 3600_000 };
-
-/** Left free so that the database can still record deletions. A small disk keeps a twentieth instead. */
-const RESERVE_BYTES = 256 * 1024 * 1024;
 
 export function requireWithinSize(kind: 'photo' | 'clip', bytes: number): void {
   const maxBytes = kind === 'photo' ? PHOTO_MAX_BYTES : CLIP_MAX_BYTES;
@@ -23,7 +20,6 @@ export async function requireWithinRate(ctx: Context, raceId: string, address: s
 }
 
 /** A file needs room for itself and for its clean copies, which come to about as much again. */
-export async function requireDiskRoom(ctx: Context, bytes: number): Promise<void> {
-  const { bavail, blocks, bsize } = await fs.statfs(ctx.holdingDir);
-  if (bavail * bsize - 2 * bytes < Math.min(RESERVE_BYTES, (blocks * bsize) / 20)) throw refuse.diskFull();
+export function requireDiskRoom(ctx: Context, bytes: number): Promise<void> {
+  return requireFreeBytes(ctx, 2 * bytes);
 }

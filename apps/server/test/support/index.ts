@@ -1,4 +1,5 @@
 export * from './client';
+export * from './exports';
 export * from './fixtures';
 export * from './paths';
 export * from './postgres';

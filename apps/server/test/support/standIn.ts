@@ -32,7 +32,13 @@ export interface Fault {
  */
 export async function startTestServer(env: Record<string, string> = {}) {
   const dataDir = temporaryFolder();
-  const settings = readSettings({ PORT: '0', DATA_DIR: dataDir, DATABASE_URL: await newDatabaseUrl(), ...env });
+  const settings = readSettings({
+    PORT: '0',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+    DATA_DIR: dataDir,
+    DATABASE_URL: await newDatabaseUrl(),
+    ...env,
+  });
   const files = memoryStore();
   let fault: Fault = {};
   let clockShiftMs = 0;

@@ -1,7 +1,7 @@
 import { idSchema } from '@race-story/core/api';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import { isGrantValid, readOwnerGrant } from '../../auth/grants';
+import { grantQuerySchema, isGrantValid, readOwnerGrant } from '../../auth/grants';
 import type { Context } from '../../context';
 import { fileNotFound, sendStoredFile } from '../../http/sendStoredFile';
 import type { Routes } from '../../http/types';
@@ -19,7 +19,6 @@ const downloadSchema = z.object({ download: z.string().optional().describe('1 ma
 
 /** The moment, if the grant was given to its contributor or to a session of its race's owner that is still live. */
 async function findGranted(ctx: Context, momentId: string, grant: string) {
-  if (!/^\w+\.[\w-]+$/.test(grant)) return undefined;
   const found = await ctx.db
     .selectFrom('moments')
     .innerJoin('races', 'races.id', 'moments.raceId')
@@ -54,7 +53,7 @@ export const fileRoutes: Routes = async (app, { ctx }) => {
         summary: 'A moment’s file, for its race’s owner or its contributor',
         description: 'Use the addresses in the moment’s `media`, which carry the grant. Byte ranges work.',
         params: fileParamsSchema,
-        querystring: downloadSchema.extend({ grant: z.string().default('') }),
+        querystring: downloadSchema.extend(grantQuerySchema.shape),
       },
     },
     async ({ params, query }, reply) => {
