@@ -1,12 +1,5 @@
-import fs from 'node:fs';
-import { button, openApp, shown } from './support/app';
+import { answerPaymentSheet, button, download, openApp, shown } from './support/app';
 import { expect, expectAccessible, test } from './support/fixtures';
-
-async function answerPaymentSheet(page, answer: string | RegExp) {
-  await button(page, /^Pay .* for this race$/).click();
-  await expect(page.getByRole('dialog')).toContainText('This is a test');
-  await button(page.getByRole('dialog'), answer).click();
-}
 
 test('acceptance check 2: with three free races, New race opens the Pro explainer', async ({ page, owner }) => {
   for (const name of ['One', 'Two', 'Three']) await owner.createRace({ name, points: null });
@@ -48,10 +41,7 @@ test('a Pro race downloads its zip and poster, and its purchase is listed', asyn
     ['poster', '%PDF'],
   ]) {
     await button(page, `Make ${kind}`).click();
-    await expect(button(page, `Download ${kind}`)).toBeVisible();
-    const download = page.waitForEvent('download');
-    await button(page, `Download ${kind}`).click();
-    expect(fs.readFileSync(await (await download).path(), 'latin1').slice(0, signature.length)).toBe(signature);
+    expect((await download(page, `Download ${kind}`)).toString('latin1', 0, signature.length)).toBe(signature);
   }
 
   await button(page, 'Profile').click();

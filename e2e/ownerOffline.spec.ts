@@ -1,5 +1,5 @@
 import { makeGpx, startTestServer } from '@race-story/server/testing';
-import { button, chooseGpx, gpxFile, openApp, shown } from './support/app';
+import { button, chooseGpx, gpxFile, loseNextReply, openApp, shown } from './support/app';
 import { test as base, expect, expectAccessible } from './support/fixtures';
 
 /** These run against the in-memory stand-in, which can delay, fail and refuse. */
@@ -20,17 +20,6 @@ test.afterEach(({ server }) => server.setFault());
 
 const expectCached = (page, text: string) =>
   expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
-
-/** Lets the next POST to an address reach the server, and loses its reply. */
-function loseNextReply(page, address: string) {
-  let lost = false;
-  return page.route(address, async (route) => {
-    if (lost || route.request().method() !== 'POST') return route.fallback();
-    lost = true;
-    await route.fetch();
-    await route.abort();
-  });
-}
 
 test('an unreachable server leaves cached races readable after a cold start, and the app recovers', async ({
   page,
@@ -147,4 +136,18 @@ test('a payment that the server never heard of is completed at the next start, o
   await expect(button(page, /Riverside 10K/)).toContainText('Pro');
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('receipt');
   expect((await owner.get('/me/purchases')).purchases).toMatchObject([{ status: 'paid' }]);
+});
+
+test('offline, moments can be read but not changed', async ({ page, owner, server }) => {
+  const race = await owner.createRace();
+  await server.guestOf(race).cheer('Nearly there!');
+  await openApp(page, owner, `/app/races/${race.id}?tab=moments`);
+  await expectCached(page, 'Nearly there!');
+
+  server.setFault({ fail: true });
+  await page.reload();
+  for (const name of ['Approve all', /^Approve: /, /^Add yours/]) await expect(button(page, name)).toBeDisabled();
+  await button(page, /^Cheer from Gran/).click();
+  await expect(shown(page, 'Nearly there!')).toBeVisible();
+  for (const name of ['Approve', 'Hide', 'Delete', 'Move position']) await expect(button(page, name)).toBeDisabled();
 });

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { expect } from './fixtures';
 
 const SESSION_KEY = 'race-story.session';
@@ -40,11 +41,37 @@ export async function pressAndConfirm(page, name: string) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-/** `file` is a path, or `{name, mimeType, buffer}`. */
-export async function chooseGpx(page, file) {
+/** Each file is a path, or `{name, mimeType, buffer}`. */
+export async function chooseFiles(page, name: string | RegExp, files) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, /(Choose a|Replace the) GPX file/).click();
-  await (await chooser).setFiles(file);
+  await button(page, name).click();
+  await (await chooser).setFiles(files);
 }
 
+export const chooseGpx = (page, file) => chooseFiles(page, /(Choose a|Replace the) GPX file/, file);
+
 export const gpxFile = (buffer: Buffer, name = 'race.gpx') => ({ name, mimeType: 'application/gpx+xml', buffer });
+
+/** Presses a button, and resolves to the bytes of the file that it downloads. */
+export async function download(page, name: string): Promise<Buffer> {
+  const started = page.waitForEvent('download');
+  await button(page, name).click();
+  return fs.readFileSync(await (await started).path());
+}
+
+export async function answerPaymentSheet(page, answer: string | RegExp) {
+  await button(page, /^Pay .* for this race$/).click();
+  await expect(page.getByRole('dialog')).toContainText('This is a test');
+  await button(page.getByRole('dialog'), answer).click();
+}
+
+/** Lets the next POST to an address reach the server, and loses its reply. */
+export function loseNextReply(page, address: string) {
+  let lost = false;
+  return page.route(address, async (route) => {
+    if (lost || route.request().method() !== 'POST') return route.fallback();
+    lost = true;
+    await route.fetch();
+    await route.abort();
+  });
+}
