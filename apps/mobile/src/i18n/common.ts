@@ -22,6 +22,7 @@ export const commonStrings = {
     title: 'Something went wrong',
     unreachable: 'Couldn’t reach the server. Check your connection and try again.',
     unknown: 'That didn’t work. Please try again.',
+    crash: 'This screen couldn’t be shown. Everything you saved is safe.',
     forbidden: 'Not allowed',
     notFound: 'Not found',
   },

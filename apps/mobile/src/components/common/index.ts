@@ -4,6 +4,7 @@ export { Card, CornerTags } from './Card';
 export { ChoiceChips } from './ChoiceChips';
 export { ConfirmedButton } from './ConfirmedButton';
 export { ConfirmSheet } from './ConfirmSheet';
+export { CrashGuard } from './CrashGuard';
 export { Field, FieldFrame } from './Field';
 export { Icon, IconBadge, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -1,8 +1,8 @@
 export const signInStrings = {
-  title: 'Your race, as everyone saw it',
+  title: 'Your race,\nas everyone saw it',
   intro: 'Turn your route and your supporters’ photos and cheers into a story to keep.',
   email: 'Email',
-  emailHint: 'We’ll email you a code. New here? That makes your account.',
+  emailHint: 'We’ll email you a code to sign in or sign up.',
   sendCode: 'Send code',
   privacy: 'No ads and no tracking',
   expired: 'You have been signed out. Sign in again to carry on.',

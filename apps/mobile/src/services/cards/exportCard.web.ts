@@ -9,7 +9,11 @@ export const POINTS_PER_PIXEL = 1;
 const KEEP_FILE_MS = 60_000;
 
 export async function exportCard(card: HTMLElement, { width, height, format, name }: CardFile): Promise<'downloaded'> {
-  const canvas = await html2canvas(card, {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  // It is drawn once and read straight back, which is quicker without the graphics chip.
+  canvas.getContext('2d', { willReadFrequently: true });
+  await html2canvas(card, {
+    canvas,
     width,
     height,
     scale: 1,
