@@ -4,7 +4,6 @@ import path from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { alertJob } from './alerts/batching';
 import { localPushSender } from './alerts/pushSender';
-import { sweepSignIns } from './auth/signIn';
 import { testReceiptVerifier } from './billing/receiptVerifier';
 import { type Context, timestamp } from './context';
 import type { Database } from './db/database';
@@ -15,10 +14,9 @@ import { addRoutes, createApp } from './http/app';
 import { createJobRunner } from './jobs/runner';
 import type { Mailer } from './mail/mailer';
 import { MOMENT_JOBS } from './moments/jobs';
-import { sweepStrayFiles } from './moments/sweep';
 import type { Settings } from './settings';
+import { startSweeper } from './sweeper';
 
-const SWEEP_MS = 10 * 60_000;
 /** How long requests in progress get to finish at shutdown. Senders retry what is cut off. */
 const SHUTDOWN_GRACE_MS = 8000;
 
@@ -72,26 +70,18 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
       .execute();
   }
   ctx.jobs.start();
-
-  let sweeping = Promise.resolve();
-  const sweep = (): void => {
-    sweeping = sweeping
-      .then(() => sweepStrayFiles(ctx))
-      .then(() => sweepSignIns(ctx))
-      .then(ctx.scrubDatabase)
-      .catch((err: unknown) => ctx.log.error({ err }, 'The sweep failed and will run again'));
-  };
-  const sweeper = setInterval(sweep, SWEEP_MS);
-  sweep();
+  const stopSweeper = startSweeper(ctx);
 
   return {
     ctx,
     app,
     port: (app.server.address() as AddressInfo).port,
     async stop() {
-      clearInterval(sweeper);
+      // A connection that is busy now would otherwise be kept alive after its reply.
+      const hangingUp = setInterval(() => app.server.closeIdleConnections(), 50);
       const impatience = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-      await Promise.all([app.close(), ctx.jobs.stop(), sweeping]);
+      await Promise.all([app.close(), ctx.jobs.stop(), stopSweeper()]);
+      clearInterval(hangingUp);
       clearTimeout(impatience);
       await ctx.db.destroy();
     },

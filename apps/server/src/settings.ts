@@ -10,6 +10,14 @@ function origin(name: string, example: string) {
     .optional();
 }
 
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
 const BAD_PORT = 'PORT must be a whole number from 0 to 65535';
 
 const environmentSchema = z
@@ -28,7 +36,13 @@ const environmentSchema = z
       .optional(),
     MAIL_FROM: z.email('MAIL_FROM must be an email address').optional(),
     GOOGLE_MAPS_API_KEY: z.string().optional(),
-    TRUST_PROXY: z.string().default('loopback,uniquelocal'),
+    TRUST_PROXY: z
+      .string()
+      .refine(
+        (list) => list.split(',').every((entry) => proxySchema.safeParse(entry.trim()).success),
+        'TRUST_PROXY must list your proxies’ addresses, such as loopback,10.0.0.0/8',
+      )
+      .default('loopback,uniquelocal'),
     LOG_LEVEL: z
       .enum(['silent', 'error', 'warn', 'info', 'debug'], 'LOG_LEVEL must be silent, error, warn, info or debug')
       .default('warn'),

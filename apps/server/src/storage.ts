@@ -8,6 +8,9 @@ import { type Settings, SetupError } from './settings';
 export const DATABASE_FILE = 'race-story.sqlite';
 export const FILES_FOLDER = 'files';
 
+/** How long to wait for a server that is shutting down. */
+const HANDOVER_MS = 2000;
+
 /** The sweep removes files that no row refers to. With the wrong database, that would be all of them. */
 async function requireMatchingFiles(db: Db, files: FileStore, dataDir: string): Promise<void> {
   const { id } = await db.selectFrom('identity').select('id').executeTakeFirstOrThrow();
@@ -42,4 +45,23 @@ export async function openStorage(settings: Settings): Promise<{ database: Datab
   const files = diskStore(path.join(settings.dataDir, FILES_FOLDER));
   await requireMatchingFiles(database.db, files, settings.dataDir);
   return { database, files };
+}
+
+/**
+ * A server on SQLite takes all unfinished work in its folder for a dead process's, so no second one may run there.
+ * SQLite's own file lock is used because the system drops it however the process ends. The result releases it.
+ */
+export async function claimDataFolder({ dataDir, databaseUrl }: Settings): Promise<() => void> {
+  if (databaseUrl) return () => undefined;
+  const { default: Sqlite } = await import('better-sqlite3');
+  const lock = new Sqlite(path.join(dataDir, 'server.lock'), { timeout: HANDOVER_MS });
+  try {
+    lock.exec('pragma journal_mode = memory; begin exclusive');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'SQLITE_BUSY') throw error;
+    throw new SetupError(
+      `Another server is using ${dataDir}. Stop it, or set DATA_DIR. To run several, set DATABASE_URL.`,
+    );
+  }
+  return () => void lock.close();
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { rateKey } from '../src/auth/rateWindows';
-import { SENDS } from '../src/uploads/limits';
+import { SENDS, sendsTo } from '../src/uploads/limits';
 import { outcome, startUpload, trySend, useRaceDay } from './moments/support';
 import { makePhoto } from './support';
 
@@ -53,7 +53,7 @@ describe('under simultaneous requests', () => {
 describe('the rate limit', () => {
   it('stops one address in one race only, until its hour is over', async () => {
     await day.guest.cheer();
-    const key = rateKey(SENDS, `${day.race.id} 127.0.0.1`);
+    const key = rateKey(sendsTo(day.race.id), '127.0.0.1');
     await day.server.ctx.db.updateTable('rateWindows').set({ hits: SENDS.max }).where('key', '=', key).execute();
 
     expect(outcome(await trySend(day.guest, day.race, CHEER))).toBe('429 rate_limited');

@@ -46,6 +46,7 @@ async function statusOnHost(host, path) {
 describe('settings', () => {
   it.each([
     [{ PUBLIC_URL }, /^Set SMTP_URL/],
+    [{ TRUST_PROXY: 'true' }, /^TRUST_PROXY must list/],
     [{ PORT: 'eighty' }, /^PORT must be/],
     [{ PUBLIC_URL: 'stories.example.org' }, /^PUBLIC_URL must be an address/],
     [

@@ -1,14 +1,14 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { sweepStrayFiles } from '../src/moments/sweep';
+import { sweepHoldingFolder, sweepStore } from '../src/moments/sweep';
 import { randomId } from '../src/secrets';
 import { UPLOAD_IDLE_MS } from '../src/uploads/uploads';
 import { offsetOf, outcome, trySend, upload, useRaceDay } from './moments/support';
 import { makePhoto } from './support';
 
 const day = useRaceDay();
-const sweep = () => sweepStrayFiles(day.server.ctx);
+const sweep = () => sweepHoldingFolder(day.server.ctx).then(() => sweepStore(day.server.ctx));
 const inHolding = (key) => path.join(day.server.ctx.holdingDir, key);
 
 /** Leaves a file under the key in both the store and the holding folder. */
@@ -41,7 +41,7 @@ describe('the sweep', () => {
     const left = day.server.ctx.settings.databaseUrl ? 1 : 0;
     expect([day.held().length, day.stored().length]).toEqual([left, left]);
     day.server.advanceClock(5 * 60_000);
-    await sweep();
+    await sweepHoldingFolder(day.server.ctx);
     expect([day.held(), day.stored()]).toEqual([[], []]);
   });
 

@@ -9,7 +9,7 @@ export interface RateRule {
 }
 
 export function rateKey(rule: RateRule, subject: string): string {
-  return hashSecret(`${rule.name}:${subject}`);
+  return `${rule.name} ${hashSecret(`${rule.name}:${subject}`)}`;
 }
 
 /** Counts one use, and says whether it is within the rule. The count is in the database, so all processes share it. */

@@ -1,6 +1,9 @@
+import { Socket } from 'node:net';
 import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import { migrate } from './migrations';
 import type { Tables } from './tables';
+
+const SILENCE_MS = 30_000;
 
 export type Db = Kysely<Tables>;
 
@@ -27,7 +30,17 @@ export async function openSqlite(file: string): Promise<Database> {
 export async function openPostgres(connectionString: string): Promise<Database> {
   const { default: pg } = await import('pg');
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000, query_timeout: 30_000, keepAlive: true });
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 5000,
+    // Frees a race that is locked by a machine that has vanished.
+    idle_in_transaction_session_timeout: SILENCE_MS,
+    // `query_timeout` would hand the connection back to the pool with its transaction still open.
+    stream() {
+      const socket = new Socket();
+      return socket.setTimeout(SILENCE_MS, () => socket.destroy(new Error('The database did not answer')));
+    },
+  });
   // A lost connection fails its query and the pool opens another. With no listener it would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

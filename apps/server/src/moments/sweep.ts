@@ -23,34 +23,39 @@ async function listIds(place: Place, folder: string): Promise<string[]> {
   return (await place.list(folder)).filter((name) => /^[0-9a-f]{24}$/.test(name));
 }
 
-/** Removes what a crash left behind and uploads that were abandoned, in the holding folder and the store. */
-export async function sweepStrayFiles(ctx: Context): Promise<void> {
+/** Removes abandoned uploads and dead processes' work, with whatever that work had already stored. */
+export async function sweepHoldingFolder(ctx: Context, signal?: AbortSignal): Promise<void> {
   await expireUploads(ctx);
   const holding = holdingPlace(ctx);
-  // Originals go first.
-  await forEachRace(ctx, holding, async (raceId) => {
-    await sweepWorkspaces(ctx, raceId);
+  for await (const raceId of liveRacesIn(ctx, holding, signal)) {
+    if ((await holding.list(`${raceId}/moments`)).length > 0) await sweepMoments(ctx, raceId);
     await sweepByRows(
       holding,
       `${raceId}/uploads`,
       ctx.db.selectFrom('uploads').select('id').where('raceId', '=', raceId),
     );
     await sweepByRows(holding, `${raceId}/exports`, exportsOf(ctx, raceId).where('status', '=', 'queued'));
-  });
-  await forEachRace(ctx, ctx.files, async (raceId) => {
-    await sweepStoredMoments(ctx, raceId);
+  }
+}
+
+/** Removes every stored file that no row names. */
+export async function sweepStore(ctx: Context, signal?: AbortSignal): Promise<void> {
+  for await (const raceId of liveRacesIn(ctx, ctx.files, signal)) {
+    await sweepMoments(ctx, raceId);
     await sweepByRows(ctx.files, `${raceId}/exports`, exportsOf(ctx, raceId).where('status', '!=', 'failed'));
-  });
+  }
 }
 
 function exportsOf(ctx: Context, raceId: string) {
   return ctx.db.selectFrom('exports').select('id').where('raceId', '=', raceId);
 }
 
-async function forEachRace(ctx: Context, place: Place, sweepRace: (raceId: string) => Promise<void>): Promise<void> {
+/** Yields the races that have a folder in the place, and removes the folders of those that no longer exist. */
+async function* liveRacesIn(ctx: Context, place: Place, signal?: AbortSignal): AsyncGenerator<string> {
   for (const raceId of await listIds(place, '')) {
-    const race = await ctx.db.selectFrom('races').select('id').where('id', '=', raceId).executeTakeFirst();
-    await (race ? sweepRace(raceId) : place.remove(raceId));
+    if (signal?.aborted) return;
+    if (await ctx.db.selectFrom('races').select('id').where('id', '=', raceId).executeTakeFirst()) yield raceId;
+    else await place.remove(raceId);
   }
 }
 
@@ -82,7 +87,7 @@ async function sweepWorkspaces(ctx: Context, raceId: string): Promise<Set<string
   return busy;
 }
 
-async function sweepStoredMoments(ctx: Context, raceId: string): Promise<void> {
+async function sweepMoments(ctx: Context, raceId: string): Promise<void> {
   const stored = new Map<string, string[]>();
   for (const id of await listIds(ctx.files, `${raceId}/moments`)) {
     const folder = momentFolder({ raceId, id });

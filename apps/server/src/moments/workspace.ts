@@ -2,6 +2,8 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import type { Context } from '../context';
 import { removeTree, unlessMissing } from '../files/diskStore';
+import { requireFreeBytes } from '../files/room';
+import { toRefusal } from '../http/errors';
 import type { CleanFile } from '../media';
 import { randomId } from '../secrets';
 import type { Copy } from './present';
@@ -10,6 +12,7 @@ import type { MomentRow } from './tables';
 const HEARTBEAT_MS = 10_000;
 /** Another process's workspace that has been silent this long belongs to a dead one. */
 const SILENT_MS = 120_000;
+const LONGEST_WAIT_MS = 3600_000;
 
 const ownWorkspaces = new Set<string>();
 
@@ -41,7 +44,6 @@ export async function withWorkspace<T>(
   const keys: string[] = [];
   const beat = () => fs.utimes(folder, ctx.now(), ctx.now()).catch(() => undefined);
   const heartbeat = setInterval(beat, HEARTBEAT_MS);
-  const leaveToSweep = (err: unknown) => ctx.log.error({ err }, 'Could not remove unused files');
   ownWorkspaces.add(folder);
   try {
     await fs.mkdir(folder, { recursive: true });
@@ -55,11 +57,13 @@ export async function withWorkspace<T>(
       },
     });
   } catch (error) {
-    if (keys.length > 0) await removeUnused(ctx, moment, keys).catch(leaveToSweep);
+    if (keys.length > 0) await removeUnusedOrRetry(ctx, moment, keys);
+    // An encoder that runs out of room does not always say so, and the file must not take the blame.
+    if (toRefusal(error).code === 'bad_file') await requireFreeBytes(ctx, 0);
     throw error;
   } finally {
     clearInterval(heartbeat);
-    await removeTree(folder).catch(leaveToSweep);
+    await removeTree(folder).catch((err: unknown) => ctx.log.error({ err }, 'A workspace is left for the sweep'));
     await removeIfEmpty(path.dirname(folder));
     ownWorkspaces.delete(folder);
   }
@@ -81,6 +85,14 @@ async function removeUnused(ctx: Context, moment: MomentRef, keys: string[]): Pr
   const row = await ctx.db.selectFrom('moments').selectAll().where('id', '=', moment.id).executeTakeFirst();
   const unused = row ? keys.filter((key) => !keysOf(row).includes(key)) : [momentFolder(moment)];
   await Promise.all(unused.map((key) => ctx.files.remove(key)));
+}
+
+/** The work may have failed because the database is away. If it stays away, the store's sweep takes the files. */
+function removeUnusedOrRetry(ctx: Context, moment: MomentRef, keys: string[], waitMs = 500): Promise<void> {
+  return removeUnused(ctx, moment, keys).catch(() => {
+    if (waitMs < LONGEST_WAIT_MS)
+      setTimeout(() => void removeUnusedOrRetry(ctx, moment, keys, 2 * waitMs), waitMs).unref();
+  });
 }
 
 /** Whether a live process is using a workspace. Only on PostgreSQL can that be another one. */

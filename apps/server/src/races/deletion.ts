@@ -2,6 +2,7 @@ import type { Context } from '../context';
 import { scrubAfterCommit } from '../db/scrub';
 import { transact, type Trx } from '../db/transaction';
 import { discardFiles } from '../files/discard';
+import { forgetSends } from '../uploads/limits';
 import { lockRace } from './access';
 
 /** Removes a race with its rows and files. A paid purchase stays as an amount that is tied to nobody. */
@@ -14,6 +15,7 @@ export async function eraseRace(ctx: Context, trx: Trx, raceId: string): Promise
     .where('raceId', '=', raceId)
     .execute();
   await trx.deleteFrom('races').where('id', '=', raceId).execute();
+  await forgetSends(trx, raceId);
   await discardFiles(ctx, trx, raceId);
 }
 

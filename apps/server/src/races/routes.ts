@@ -1,6 +1,7 @@
 import { fromRouteUpload, GPX_MAX_BYTES } from '@race-story/core';
 import {
   idParamsSchema,
+  idSchema,
   newRaceSchema,
   ownerRouteSchema,
   raceChangesSchema,
@@ -110,7 +111,7 @@ export const raceRoutes: Routes = async (app, { ctx }) => {
       attachValidation: true,
       config: { tooLarge: 'This file is over 50 MB. Export just the one race from your watch or Strava.' },
       // A stranger is turned away before the body is read.
-      onRequest: (request) => requireOwnRace(ctx, request, request.params.id),
+      onRequest: (request) => requireOwnRace(ctx, request, idSchema.catch('').parse(request.params.id)),
     },
     async (request) => {
       const { body, validationError } = request;

@@ -1,6 +1,7 @@
 import { CLIP_MAX_BYTES, PHOTO_MAX_BYTES } from '@race-story/core';
 import { isWithinRate, type RateRule } from '../auth/rateWindows';
 import type { Context } from '../context';
+import type { Trx } from '../db/transaction';
 import { requireFreeBytes } from '../files/room';
 import { Refusal } from '../http/refusal';
 import { refuse } from '../media/refusals';
@@ -13,9 +14,21 @@ export function requireWithinSize(kind: 'photo' | 'clip', bytes: number): void {
   if (bytes > maxBytes) throw refuse.tooManyBytes(kind, maxBytes);
 }
 
-/** Counts one new moment or upload from an address. Each race counts alone, since one carrier serves many races. */
+/** Each race counts alone, since one carrier serves many races. */
+export function sendsTo(raceId: string): RateRule {
+  return { ...SENDS, name: `${SENDS.name}-${raceId}` };
+}
+
+export async function forgetSends(trx: Trx, raceId: string): Promise<void> {
+  await trx
+    .deleteFrom('rateWindows')
+    .where('key', 'like', `${sendsTo(raceId).name} %`)
+    .execute();
+}
+
+/** Counts one new moment or upload from an address. */
 export async function requireWithinRate(ctx: Context, raceId: string, address: string): Promise<void> {
-  if (await isWithinRate(ctx, SENDS, `${raceId} ${address}`)) return;
+  if (await isWithinRate(ctx, sendsTo(raceId), address)) return;
   throw new Refusal('rate_limited', 'Too much has been sent from your network. Try again in a while.');
 }
 

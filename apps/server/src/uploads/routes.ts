@@ -105,6 +105,7 @@ export const uploadRoutes: Routes = async (app, { ctx }) => {
     app.route({
       method,
       url: '/uploads/:id',
+      config: { swagger: { exposeHeadRoute: true } },
       schema: { ...TUS, ...description, params: idParamsSchema },
       async handler(request, reply) {
         await requireOwnUpload(ctx, request, request.params.id);
