@@ -78,7 +78,7 @@ describe('on a real disk', () => {
       const ledger = createLedger();
       const tally = { accepted: 0, refused: 0 };
       function isAccepted(reply) {
-        if (reply.status >= 300) expect(outcome(reply)).toBe('507 disk_full');
+        if (reply.status >= 300) expect(outcome(reply), reply.body.error.message).toBe('507 disk_full');
         tally[reply.status < 300 ? 'accepted' : 'refused']++;
         return reply.status < 300;
       }

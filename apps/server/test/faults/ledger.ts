@@ -51,6 +51,6 @@ export async function audit(server, token, ledger) {
   await vi.waitFor(() => {
     expect(filesUnder(path.join(server.dataDir, 'holding'))).toEqual([]);
     expect(filesUnder(path.join(server.dataDir, FILES_FOLDER))).toHaveLength(3 * withMedia.length);
-  }, 20_000);
+  }, patiently);
   return `${moments.length} moments and ${proIds.length} purchases kept; ${ledger.deleted.length} moments and ${ledger.deletedRaceIds.size} races stayed deleted; no stray file`;
 }

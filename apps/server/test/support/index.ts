@@ -1,6 +1,7 @@
 export * from './client';
 export * from './exports';
 export * from './fixtures';
+export * from './furnished';
 export * from './paths';
 export * from './postgres';
 export * from './serverProcess';
