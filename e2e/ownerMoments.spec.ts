@@ -166,3 +166,25 @@ test('the owner’s own photo keeps its time, and a lost reply makes no duplicat
     { kind: 'clip', state: 'approved' },
   ]);
 });
+
+test('a long list draws only the rows in view, and keeps its place during a review', async ({
+  page,
+  owner,
+  server,
+}) => {
+  const race = await owner.createRace();
+  const guest = server.guestOf(race);
+  for (let number = 1; number <= 80; number++) await guest.cheer(`Cheer ${number}`);
+  await openApp(page, owner, momentsTab(race));
+  await shown(page, 'Cheer 1').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(shown(page, 'Cheer 80')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+
+  await shown(page, 'Cheer 78').click();
+  await expect(heading(page, 'Cheer from Gran')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /Cheer 78/)).toBeInViewport();
+  expect(await button(page, /^Cheer from/).count()).toBeLessThan(40);
+});

@@ -39,6 +39,10 @@ export function dropUpload({ key, media }: OwnUpload): void {
   media.discard();
 }
 
+export function dropUploadsFor(raceId: string): void {
+  for (const upload of queued()) if (upload.raceId === raceId) dropUpload(upload);
+}
+
 async function send(upload: OwnUpload): Promise<void> {
   const { key, raceId, media } = upload;
   const isWanted = () => queued().some((one) => one.key === key);

@@ -1,6 +1,6 @@
 import type { Moment, MomentState, Race } from '@race-story/core/api';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,9 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { pickMedia } from '../../services/files/pickMedia';
 import { addUploads, useOwnUploads } from '../../store/ownUploads';
 import { layout } from '../../styles/theme';
+import { LongList } from './LongList';
 import { MomentRow } from './MomentRow';
+import { RaceFullNote } from './RaceFullNote';
 import { StateFilter } from './StateFilter';
 import { styles } from './styles';
 import { UploadRows } from './UploadRows';
@@ -106,7 +108,7 @@ function MomentList({
   return (
     <>
       {moments.length > 0 && <StateFilter groups={groups} shown={shown} onChange={setShown} />}
-      <FlashList
+      <LongList
         ref={list}
         key={shown}
         data={groups[shown]}
@@ -115,7 +117,12 @@ function MomentList({
         renderItem={({ item }) => (
           <MomentRow moment={item} {...{ distanceM, timeZone, canApprove }} onOpen={open} onApprove={approve} />
         )}
-        ListHeaderComponent={<UploadRows raceId={race.id} />}
+        ListHeaderComponent={
+          <>
+            <RaceFullNote race={race} />
+            <UploadRows raceId={race.id} />
+          </>
+        }
         ListEmptyComponent={
           isUploading ? null : (
             <StatusView

@@ -33,6 +33,11 @@ export const momentsStrings = {
     approved: { title: 'Nothing approved yet', message: 'Approve a moment, and it joins your story and replay.' },
     hidden: { title: 'Nothing hidden', message: 'Hide a moment to keep it without showing it in your story.' },
   },
+  full: {
+    media: 'This race has its {{media}} photos and clips, so nobody can add more. Delete some to make room.',
+    contributors: 'This race has its {{contributors}} supporters, so nobody new can add a moment.',
+    action: 'Make room with Pro',
+  },
   own: {
     add: 'Add yours',
     addSpoken: 'Add yours: photos or clips',

@@ -1,6 +1,6 @@
 export const moveMomentStrings = {
   title: 'Move position',
-  help: 'Drag the marker, or tap the route.',
+  help: 'Drag it, or tap the route.',
   distance: 'Distance from the start',
   time: 'Or pick a time',
   timeHint: 'You ran from {{start}} to {{finish}}, local time.',

@@ -22,7 +22,7 @@ export function Checkout({ raceId }: { raceId: string }) {
     purchase.mutate(undefined, {
       onSuccess: (outcome) => {
         if (outcome !== 'paid') return;
-        showToast(t('paid'));
+        showToast(t('paid'), { detail: race.data?.shareUrl ? t('newLink') : undefined });
         navigation.goBack();
       },
     });

@@ -23,6 +23,7 @@ export const proStrings = {
   declined: 'Your payment was declined. You have not been charged.',
   unconfirmed: 'If you paid, Pro is added by itself once you are back online. You won’t be charged twice.',
   paid: 'This race is now Pro',
+  newLink: 'Send its new share link.',
   owned: { title: 'This race is Pro', message: 'Everything is unlocked, and it’s yours to keep.' },
   restore: { action: 'Restore purchases', done: 'Purchase restored', none: 'Nothing to restore' },
   test: {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ConfirmedButton, showToast } from '../../components/common';
 import { useDeleteRace } from '../../hooks/queries/races';
+import { dropUploadsFor } from '../../store/ownUploads';
 
 export function DeleteRaceButton({ race }: { race: Race }) {
   const { t } = useTranslation('raceDetail', { keyPrefix: 'remove' });
@@ -11,6 +12,7 @@ export function DeleteRaceButton({ race }: { race: Race }) {
 
   async function remove() {
     await deletion.mutateAsync();
+    dropUploadsFor(race.id);
     showToast(t('done'));
     navigation.navigate('Races', undefined, { pop: true });
   }

@@ -2,7 +2,7 @@ import type { Race } from '@race-story/core/api';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
-import { Button, ConfirmedButton, Section, showFailure, showToast } from '../../components/common';
+import { Button, ConfirmedButton, Notice, Section, showFailure, showToast } from '../../components/common';
 import { useChangeLink } from '../../hooks/queries/races';
 import { layout } from '../../styles/theme';
 import { linkStatus, missingForStory } from '../../utils/raceStatus';
@@ -70,6 +70,7 @@ export function StoryLinkSection({ race }: { race: Race }) {
           onPress={publish}
         />
       )}
+      {race.counts.pending > 0 && <Notice message={t('story.pending', { count: race.counts.pending })} />}
     </Section>
   );
 }

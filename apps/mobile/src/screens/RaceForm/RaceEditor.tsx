@@ -28,7 +28,8 @@ export function RaceEditor({ race }: { race?: Race }) {
     const suggested = suggestedText(recording.name, route);
     for (const name of raceFormSchema.keyof().options) {
       if (![lastSuggested.current[name], ''].includes(form.getValues(name))) continue;
-      form.setValue(name, suggested[name], { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+      form.setValue(name, suggested[name], { shouldDirty: true });
+      if (suggested[name]) form.clearErrors(name);
     }
     lastSuggested.current = suggested;
   }

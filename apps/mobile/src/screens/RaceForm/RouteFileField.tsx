@@ -3,9 +3,9 @@ import { GpxError } from '@race-story/core/gpx';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { AppText, Card, Icon, IconBadge, IconButton, Notice } from '../../components/common';
-import { RouteShape } from '../../components/map';
 import { RaceFigures } from '../../components/race/RaceFigures';
 import { layout, palette } from '../../styles/theme';
+import { RouteSketch } from './RouteSketch';
 import { styles } from './styles';
 import type { RouteFile, useRouteFile } from './useRouteFile';
 
@@ -67,9 +67,7 @@ function RoutePreview({ file, onRemove }: { file: RouteFile; onRemove: () => voi
         </View>
         <IconButton icon="close-circle" color={palette.red} label={t('remove')} onPress={onRemove} />
       </View>
-      <View style={styles.shape}>
-        <RouteShape line={file.outline} width={240} height={130} />
-      </View>
+      <RouteSketch line={file.outline} />
       <RaceFigures of={file.route} show={['distanceM', 'elevationGainM']} />
     </Card>
   );

@@ -16,5 +16,12 @@ export const styles = StyleSheet.create({
     backgroundColor: palette.grey50,
   },
   wrongBox: { borderColor: palette.red },
-  shape: { alignItems: 'center', borderRadius: radius.button, overflow: 'hidden', backgroundColor: palette.mapGround },
+  shape: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    borderRadius: radius.button,
+    backgroundColor: palette.mapGround,
+  },
+  profile: { flex: 1, alignSelf: 'stretch', justifyContent: 'flex-end', overflow: 'hidden' },
 });
