@@ -30,6 +30,7 @@ async function buildServer(outdir) {
     target: 'node20',
     // The package's own dependencies have native code or data files. All else is bundled, which starts faster.
     external: [...Object.keys(dependencies), 'pg-native'],
+    alias: { 'buffer-crc32': path.join(source, 'exports/nativeCrc32.cjs') },
     banner: {
       js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
     },

@@ -75,7 +75,9 @@ describe.skipIf(process.env.TEST_POSTGRES_URL)('on SQLite', () => {
 
     const back = (await installation.serve()).ownerWith(owner.token);
     expect(await back.get((await finishedExport(back, race, 'zip')).downloadUrl)).toHaveLength(length);
-    expect(filesUnder(server.dataDir).filter((name) => name.endsWith('.zip'))).toHaveLength(1);
+    const zips = filesUnder(server.dataDir).filter((name) => name.endsWith('.zip'));
+    expect(zips).toHaveLength(1);
+    expect(String(execFileSync('unzip', ['-t', zips[0]], { cwd: server.dataDir }))).toContain('No errors detected');
   });
 
   it('a second server on the same folder is refused', async () => {

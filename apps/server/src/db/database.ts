@@ -1,5 +1,6 @@
 import { Socket } from 'node:net';
-import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql, SqliteDialect, type SqliteStatement } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { migrate } from './migrations';
 import type { Tables } from './tables';
 
@@ -21,7 +22,10 @@ export async function openSqlite(file: string): Promise<Database> {
   for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
     database.pragma(pragma);
   }
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
+  // Preparing a look-up takes longer than running it.
+  const statements = new LRUCache<string, SqliteStatement>({ max: 300, memoMethod: (text) => database.prepare(text) });
+  const reusing = { prepare: (text: string) => statements.memo(text), close: () => database.close() };
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: reusing }) });
   await migrate(db);
   // `secure_delete` zeroes the page, but the log keeps its older versions until it is emptied.
   return { db, scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)) };

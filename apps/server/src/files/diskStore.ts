@@ -36,7 +36,12 @@ export function diskStore(root: string): FileStore {
     },
     async open(key) {
       const stats = await unlessMissing(fs.stat(locate(key)));
-      return stats && { size: stats.size, read: (range) => createReadStream(locate(key), range) };
+      return (
+        stats && {
+          size: stats.size,
+          read: (range, highWaterMark) => createReadStream(locate(key), { ...range, highWaterMark }),
+        }
+      );
     },
     withLocalCopy: (key, use) => use(locate(key)),
     remove: (key) => removeTree(locate(key)),

@@ -2,8 +2,8 @@ import type { Readable } from 'node:stream';
 
 export interface StoredFile {
   size: number;
-  /** Streams the file, or the bytes from `start` to `end` inclusive. */
-  read(range?: { start: number; end: number }): Readable;
+  /** Streams the file, or the bytes from `start` to `end` inclusive. Larger chunks are faster and take more memory. */
+  read(range?: { start: number; end: number }, chunkBytes?: number): Readable;
 }
 
 /** Where clean files live. A key is a path with forward slashes. */
