@@ -8,9 +8,10 @@ import { BUILD_DIR, temporaryFolder } from './paths';
 export const CLI = path.join(BUILD_DIR, 'server/cli.js');
 
 /** The built server as a child process. A data folder that the caller gives is kept when it stops. */
-export async function startServerProcess({ env = {}, dataDir = undefined, args = [], cli = CLI } = {}) {
+export async function startServerProcess({ env = {}, dataDir = undefined, args = [], cli = CLI, launcher = [] } = {}) {
   const folder = dataDir ?? temporaryFolder();
-  const child = spawn(process.execPath, [cli, 'serve', ...args], {
+  const [program, ...words] = [...launcher, process.execPath, cli, 'serve', ...args];
+  const child = spawn(program, words, {
     env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: folder, ...env },
   });
   const exited = once(child, 'exit');
