@@ -1,9 +1,12 @@
+import os from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const timeouts = { testTimeout: 120_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
+    // The default leaves a core free, which on two cores means one worker.
+    maxWorkers: Math.min(os.availableParallelism(), 4),
     projects: [
       {
         test: {
@@ -23,7 +26,7 @@ export default defineConfig({
       {
         test: {
           name: 'postgres',
-          // Files in sub-folders test the media pipeline and the disk, where the database makes no difference.
+          // Files in sub-folders test the media pipeline and faults, and choose their own database.
           include: ['apps/server/test/*.test.ts'],
           exclude: ['**/*.sqlite.test.ts'],
           globalSetup: 'apps/server/test/support/postgresSetup.ts',

@@ -24,11 +24,11 @@ function exportForPhones() {
 await ensurePackages();
 if (!(await ensurePrograms(/** @type {(keyof typeof PROGRAMS)[]} */ (Object.keys(PROGRAMS))))) process.exit(1);
 
-/** @type {Record<string, () => Promise<void>>} */
+/** @type {Record<string, () => Promise<unknown>>} */
 const STEPS = {
-  'Lint and types': checkSource,
-  Build: () => buildStaleParts(),
-  'iOS and Android bundles': exportForPhones,
+  // Each side keeps about one core busy.
+  'Lint and types, beside the build and the phone bundles': () =>
+    Promise.all([checkSource(), buildStaleParts().then(exportForPhones)]),
   'App tests': () => run('jest', [], { cwd: 'apps/mobile' }),
   'Core, page and server tests': () => run('vitest', ['run']),
   'Browser tests': () => run('playwright', ['test']),

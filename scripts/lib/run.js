@@ -23,9 +23,9 @@ export async function exitCodeOf(program, args, { cwd = '.', env } = {}) {
     stdio: 'inherit',
   });
   const forward = () => void child.kill('SIGTERM');
-  process.on('SIGTERM', forward);
+  process.on('SIGTERM', forward).on('exit', forward);
   const [code] = await once(child, 'exit');
-  process.off('SIGTERM', forward);
+  process.off('SIGTERM', forward).off('exit', forward);
   return code ?? 1;
 }
 
