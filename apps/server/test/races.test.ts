@@ -81,6 +81,14 @@ describe('a route', () => {
     expect((await owner.patch(`/races/${race.id}`, { timeZone: 'Asia/Tokyo' })).timeZone).toBe('America/New_York');
   });
 
+  it('gives the same figures and refusals when it is large enough to be read in a thread', async () => {
+    const points = makePoints({ points: 30_000 });
+    const race = await owner.createRace({ points });
+    expect(race.distanceM).toBe(measureRoute(points).distanceM);
+    const refusal = async (...args) => (await owner.call('PUT', `/races/${race.id}/route`, ...args)).body.error.message;
+    expect(await refusal({ points: Array(1_000_000).fill({}) })).toBe('A route can hold up to 500,000 points');
+  });
+
   it('keeps the old route when the new one is refused', async () => {
     const race = await owner.createRace();
     const put = (...args) => owner.call('PUT', `/races/${race.id}/route`, ...args);
@@ -89,6 +97,8 @@ describe('a route', () => {
     );
     expect((await put(toRouteUpload(makePoints().slice(0, 1)))).body.error.message).toBe('No route found in this file');
     expect((await put({ points: [{ lat: 91, lon: 0 }] })).body.error.message).toMatch(/^points\.0\.lat/);
+    for (const body of [undefined, null, [], { points: Array(400_000).fill(0) }])
+      expect((await put(body)).status).toBe(400);
     expect(await owner.get(`/races/${race.id}`)).toEqual(race);
   });
 });

@@ -26,7 +26,7 @@ export function toRefusal(error: unknown, tooLarge = 'That is too large to send'
 }
 
 /** Our own messages stand alone. The schema library's begin "Invalid" or "Too" and need the field's name. */
-function describeInvalid(issue: { instancePath: string; message?: string } | undefined): string {
+export function describeInvalid(issue: { instancePath: string; message?: string } | undefined): string {
   const message = issue?.message ?? 'Invalid input';
   const field = issue?.instancePath.slice(1).replaceAll('/', '.');
   return field && /^(Invalid|Too) /.test(message) ? `${field}: ${message}` : message;

@@ -1,4 +1,5 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { FastifySchemaCompiler } from 'fastify';
+import { type FastifyPluginAsyncZod, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Context } from '../context';
 
@@ -11,3 +12,7 @@ export const BY_GUEST = [{ inviteToken: [], deviceSecret: [] }];
 export const BY_DEVICE = [{ deviceSecret: [] }];
 
 export const NO_CONTENT = { 204: z.undefined().describe('Done') };
+
+/** For a route that checks its own body as it reads it, and whose schema only describes that body. */
+export const exceptBody: FastifySchemaCompiler<unknown> = (part) =>
+  part.httpPart === 'body' ? () => true : validatorCompiler({ ...part, schema: part.schema as z.ZodType });

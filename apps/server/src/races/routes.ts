@@ -1,13 +1,10 @@
-import { fromRouteUpload, GPX_MAX_BYTES } from '@race-story/core';
 import {
   idParamsSchema,
-  idSchema,
   newRaceSchema,
   ownerRouteSchema,
   raceChangesSchema,
   raceListSchema,
   raceSchema,
-  routeUploadSchema,
 } from '@race-story/core/api';
 import { requireSession } from '../auth/session';
 import { sendLargeJson } from '../http/compression';
@@ -16,14 +13,13 @@ import { Refusal } from '../http/refusal';
 import { BY_OWNER, NO_CONTENT, type Routes } from '../http/types';
 import { requireOwnRace } from './access';
 import { deleteRace } from './deletion';
+import { importRoutes } from './importRoutes';
 import { publishRace, replaceInviteLink, revokeShareLink } from './links';
 import { presentRace } from './present';
 import { createRace, editRace, listRaces } from './races';
-import { importRoute, readGpxUpload } from './routeImport';
 import { loadRoute, viewOf } from './routeStore';
 
 const ONE_RACE = { security: BY_OWNER, params: idParamsSchema, response: { 200: raceSchema } };
-const GPX_TYPE = 'application/gpx+xml';
 
 const LINK_ACTIONS = [
   { path: 'publish', summary: 'Publish the story, with a new share link if it has no live one', act: publishRace },
@@ -97,27 +93,5 @@ export const raceRoutes: Routes = async (app, { ctx }) => {
     },
   );
 
-  app.addContentTypeParser(GPX_TYPE, { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
-  app.put(
-    '/races/:id/route',
-    {
-      bodyLimit: GPX_MAX_BYTES,
-      schema: {
-        ...ONE_RACE,
-        summary: 'Import or replace the route',
-        description: `Send the points as JSON, or a GPX file of up to 50 MB as ${GPX_TYPE}.`,
-        body: routeUploadSchema,
-      },
-      attachValidation: true,
-      config: { tooLarge: 'This file is over 50 MB. Export just the one race from your watch or Strava.' },
-      // A stranger is turned away before the body is read.
-      onRequest: (request) => requireOwnRace(ctx, request, idSchema.catch('').parse(request.params.id)),
-    },
-    async (request) => {
-      const { body, validationError } = request;
-      if (validationError && !Buffer.isBuffer(body)) throw validationError;
-      const points = Buffer.isBuffer(body) ? readGpxUpload(body) : fromRouteUpload(body);
-      return presentRace(ctx, await importRoute(ctx, request.params.id, points), originOf(ctx, request));
-    },
-  );
+  await app.register(importRoutes, { ctx });
 };

@@ -1,10 +1,8 @@
 import multipart from '@fastify/multipart';
 import { fullFileSchema, idParamsSchema, momentSchema, newMomentSchema } from '@race-story/core/api';
-import type { FastifySchemaCompiler } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { originOf } from '../../http/origin';
-import { BY_DEVICE, BY_GUEST, BY_OWNER, NO_CONTENT, type Routes } from '../../http/types';
+import { BY_DEVICE, BY_GUEST, BY_OWNER, exceptBody, NO_CONTENT, type Routes } from '../../http/types';
 import { allowSlowWork } from '../../uploads/connection';
 import { requireWithinRate } from '../../uploads/limits';
 import { identifyCaller, requireOpenRace, requireOwnMoment, requireSentMoment } from '../access';
@@ -14,10 +12,6 @@ import { keepDeviceSecret } from '../deviceCookie';
 import { FORM_LIMITS, readMomentForm } from '../form';
 import { addFullFile } from '../fullFile';
 import { presentMoment } from '../present';
-
-/** The form is checked as it streams in, so its schema only describes it. */
-const exceptBody: FastifySchemaCompiler<unknown> = (part) =>
-  part.httpPart === 'body' ? () => true : validatorCompiler({ ...part, schema: part.schema as z.ZodType });
 
 const OWN_MOMENT = { security: [...BY_DEVICE, ...BY_OWNER], params: idParamsSchema };
 
