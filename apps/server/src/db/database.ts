@@ -1,7 +1,7 @@
 import { Socket } from 'node:net';
-import { Kysely, PostgresDialect, sql, SqliteDialect, type SqliteStatement } from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import { migrate } from './migrations';
+import { sqliteDialect } from './sqliteDialect';
 import type { Tables } from './tables';
 
 const SILENCE_MS = 30_000;
@@ -22,10 +22,7 @@ export async function openSqlite(file: string): Promise<Database> {
   for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
     database.pragma(pragma);
   }
-  // Preparing a look-up takes longer than running it.
-  const statements = new LRUCache<string, SqliteStatement>({ max: 300, memoMethod: (text) => database.prepare(text) });
-  const reusing = { prepare: (text: string) => statements.memo(text), close: () => database.close() };
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: reusing }) });
+  const db = new Kysely<Tables>({ dialect: sqliteDialect(database) });
   await migrate(db);
   // `secure_delete` zeroes the page, but the log keeps its older versions until it is emptied.
   return { db, scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)) };

@@ -56,7 +56,7 @@ async function onSmallDisk(skip) {
 
 describe('on a real disk', () => {
   it('stops taking files while there is still room to cheer and to delete', async ({ skip }) => {
-    const { race, guest, fill } = await onSmallDisk(skip);
+    const { owner, race, guest, fill, free } = await onSmallDisk(skip);
     const photo = await guest.photo();
     fill(2000 * KB);
     const refused = await trySend(guest, race, { kind: 'photo', file: await makePhoto() });
@@ -64,6 +64,10 @@ describe('on a real disk', () => {
     expect(outcome(await startUpload(guest, 1000, { raceId: race.id, kind: 'clip' }))).toBe('507 disk_full');
     expect((await guest.cheer()).state).toBe('pending');
     expect(outcome(await guest.call('DELETE', `/moments/${photo.id}`))).toBe('204');
+
+    free();
+    fill(0);
+    expect(outcome(await owner.call('PATCH', `/races/${race.id}`, { name: 'No room' }))).toBe('507 disk_full');
   });
 
   it(
@@ -78,7 +82,7 @@ describe('on a real disk', () => {
       const ledger = createLedger();
       const tally = { accepted: 0, refused: 0 };
       function isAccepted(reply) {
-        if (reply.status >= 300) expect(outcome(reply), reply.body.error.message).toBe('507 disk_full');
+        if (reply.status >= 300) expect(outcome(reply), server.output().slice(-2000)).toBe('507 disk_full');
         tally[reply.status < 300 ? 'accepted' : 'refused']++;
         return reply.status < 300;
       }

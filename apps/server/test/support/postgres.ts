@@ -1,4 +1,6 @@
 import { execFileSync } from 'node:child_process';
+import { randomInt } from 'node:crypto';
+import { once } from 'node:events';
 import fs from 'node:fs';
 import net from 'node:net';
 import os from 'node:os';
@@ -7,11 +9,17 @@ import pg from 'pg';
 import { PROGRAMS } from '../../../../scripts/lib/programs.js';
 import { randomId } from '../../src/secrets';
 
+/** One below the range that the system hands out, so that nothing takes it while its server is down. */
 export async function freePort() {
-  const listener = net.createServer();
-  await new Promise((resolve) => listener.listen(0, '127.0.0.1', resolve));
-  const { port } = listener.address();
-  await new Promise((resolve) => listener.close(resolve));
+  const port = randomInt(20_000, 30_000);
+  const listener = net.createServer().listen(port, '127.0.0.1');
+  try {
+    await once(listener, 'listening');
+  } catch (error) {
+    if (error.code === 'EADDRINUSE') return freePort();
+    throw error;
+  }
+  await once(listener.close(), 'close');
   return port;
 }
 
