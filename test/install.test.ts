@@ -18,14 +18,25 @@ async function packed() {
   return path.join(folder, fs.readdirSync(folder)[0]);
 }
 
+const lastCommit = () => `git+${pathToFileURL(ROOT)}`;
+
 it.each([
-  ['the packed package', packed],
-  ['the last commit’s git address', () => `git+${pathToFileURL(ROOT)}`],
-])('serves everything when installed from %s', async (_source, locate) => {
+  ['the packed package', packed, false],
+  ['a git address, into a project', lastCommit, false],
+  ['a git address, globally', lastCommit, true],
+])('serves everything when installed from %s', async (_source, locate, isGlobal) => {
   const home = folderForTest();
   fs.writeFileSync(path.join(home, 'package.json'), '{}');
-  await npm(home, 'install', '--no-audit', '--no-fund', await locate());
-  const server = await startServerProcess({ cli: path.join(home, 'node_modules/.bin/race-story'), args: ['--demo'] });
+  await npm(
+    home,
+    'install',
+    '--no-audit',
+    '--no-fund',
+    ...(isGlobal ? ['--global', '--prefix', home] : []),
+    await locate(),
+  );
+  const cli = path.join(home, isGlobal ? 'bin' : 'node_modules/.bin', 'race-story');
+  const server = await startServerProcess({ cli, args: ['--demo'] });
   onTestFinished(() => server.stop());
 
   const owner = await server.signIn();
