@@ -2,8 +2,17 @@ import path from 'node:path';
 import { formatKm, formatMetres, formatPace } from '@race-story/core';
 import { makeGpx } from '@race-story/server/testing';
 import { findSamples } from '../test/samples';
-import { button, chooseGpx, gpxFile, openApp, pressAndConfirm, shown, signInToApp } from './support/app';
-import { expect, expectAccessible, test } from './support/fixtures';
+import {
+  button,
+  chooseGpx,
+  expectAccessible,
+  gpxFile,
+  openApp,
+  pressAndConfirm,
+  shown,
+  signInToApp,
+} from './support/app';
+import { expect, test } from './support/fixtures';
 
 const samples = findSamples('gpx');
 

@@ -1,5 +1,5 @@
-import { answerPaymentSheet, button, download, openApp, shown } from './support/app';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { answerPaymentSheet, button, download, expectAccessible, openApp, shown } from './support/app';
+import { expect, test } from './support/fixtures';
 
 test('acceptance check 2: with three free races, New race opens the Pro explainer', async ({ page, owner }) => {
   for (const name of ['One', 'Two', 'Three']) await owner.createRace({ name, points: null });

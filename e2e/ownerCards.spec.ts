@@ -1,8 +1,8 @@
 import { palette } from '@race-story/core';
 import { makePoints } from '@race-story/server/testing';
 import sharp from 'sharp';
-import { answerPaymentSheet, button, download, openApp, shown } from './support/app';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { answerPaymentSheet, button, download, expectAccessible, openApp, shown } from './support/app';
+import { expect, test } from './support/fixtures';
 
 const choose = (page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 const plain = (background: string) => sharp({ create: { width: 1600, height: 1200, channels: 3, background } });

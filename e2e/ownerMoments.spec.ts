@@ -6,13 +6,14 @@ import {
   chooseFiles,
   chooseGpx,
   download,
+  expectAccessible,
   gpxFile,
   loseNextReply,
   openApp,
   pressAndConfirm,
   shown,
 } from './support/app';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { guestOn } from './support/guest';
 import { writeClip } from './support/guestFiles';
 

@@ -1,6 +1,6 @@
 import { makeGpx, startTestServer } from '@race-story/server/testing';
-import { button, chooseGpx, gpxFile, loseNextReply, openApp, shown } from './support/app';
-import { test as base, expect, expectAccessible } from './support/fixtures';
+import { button, chooseGpx, expectAccessible, gpxFile, loseNextReply, openApp, shown } from './support/app';
+import { test as base, expect } from './support/fixtures';
 
 /** These run against the in-memory stand-in, which can delay, fail and refuse. */
 const test = base.extend({

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { expect } from './fixtures';
+import { expect, expectAccessible as expectPageAccessible } from './fixtures';
 
 const SESSION_KEY = 'race-story.session';
 
@@ -33,6 +33,14 @@ export const button = (scope, name: string | RegExp) => scope.getByRole('button'
 
 /** Text on the screen in front. The screens under it stay in the page, hidden. */
 export const shown = (page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+/** Waits for any toast to finish fading in, since its contrast is too low until then. */
+export async function expectAccessible(page) {
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[role=alert]')].every((note) => getComputedStyle(note.parentElement).opacity > 0.95),
+  );
+  await expectPageAccessible(page);
+}
 
 /** Presses a button, then the same words in the sheet that asks whether to go on. */
 export async function pressAndConfirm(page, name: string) {
