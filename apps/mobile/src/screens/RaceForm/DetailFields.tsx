@@ -6,7 +6,7 @@ import { AppText, ChoiceChips, Field, PickerField, ProblemText } from '../../com
 import type { RaceFormText, RaceFormValues } from './formValues';
 import { styles } from './styles';
 
-const TYPE_OPTIONS = RACE_TYPES.map((type) => ({ value: type, label: raceTypeLabel(type) }));
+const RACE_TYPE_CHIPS = RACE_TYPES.map((type) => ({ value: type, label: raceTypeLabel(type) }));
 /** Nobody runs faster, so "3:45" for a marathon was meant as hours and minutes. */
 const RECORD_SEC_PER_KM = 130;
 
@@ -67,7 +67,12 @@ export function DetailFields({ control, distanceM }: Props) {
       />
       <View style={styles.group}>
         <AppText variant="label">{t('type')}</AppText>
-        <ChoiceChips label={t('type')} options={TYPE_OPTIONS} value={type.field.value} onChange={type.field.onChange} />
+        <ChoiceChips
+          label={t('type')}
+          options={RACE_TYPE_CHIPS}
+          value={type.field.value}
+          onChange={type.field.onChange}
+        />
         {type.fieldState.error?.message ? <ProblemText>{type.fieldState.error.message}</ProblemText> : null}
       </View>
     </>
