@@ -19,7 +19,7 @@ export function Dot({ playback, rig }: { playback: Playback; rig: CameraRig }) {
   }, [playback, rig]);
 
   return (
-    <div ref={dot} class="replay-dot" data-replay-dot>
+    <div ref={dot} class="replay-dot" data-testid="replay-dot">
       {arrived && <span class="replay-burst" />}
     </div>
   );

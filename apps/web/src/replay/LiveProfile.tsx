@@ -31,7 +31,7 @@ export function LiveProfile({ playback }: { playback: Playback }) {
 
   return (
     <div class="replay-profile">
-      <div ref={box} class="replay-heights" data-replay-profile {...scrubHandlers(playback, timeAt)}>
+      <div ref={box} class="replay-heights" data-testid="replay-profile" {...scrubHandlers(playback, timeAt)}>
         {profile && <ProfileDrawing shape={profile.shape} />}
         <span ref={veil} class="replay-veil" />
         <span ref={dot} class="replay-dot" />
