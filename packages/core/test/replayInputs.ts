@@ -42,7 +42,9 @@ const believableCourses = fc
     startMs: fc.constantFrom(undefined, null),
     trim: fc.boolean(),
   })
-  .map(sharedCourse);
+  .map(sharedCourse)
+  // Trim can hide the whole of a short lap. That case has tests of its own.
+  .filter(({ line }) => line.distM.length > 1);
 
 /** Sparse points, long stops, repeated places and repeated times. */
 const awkwardCourses = fc

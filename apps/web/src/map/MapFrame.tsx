@@ -1,4 +1,11 @@
-import { BACKDROP_CREDIT_HEIGHT, groundGrid, layerTransform, type MapCamera } from '@race-story/core';
+import {
+  BACKDROP_CREDIT_HEIGHT,
+  groundGrid,
+  layerTransform,
+  TERRACE_STROKES,
+  terracePath,
+  type MapCamera,
+} from '@race-story/core';
 import type { ComponentChildren } from 'preact';
 import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { Backdrop } from './Backdrop';
@@ -21,6 +28,17 @@ interface MapFrameProps {
   children: ComponentChildren;
   /** Drawn above it, following the camera by itself. */
   overlay?: ComponentChildren;
+}
+
+function Terraces({ rig, camera }: { rig: CameraRig; camera: MapCamera }) {
+  const path = terracePath(rig.projected, camera, rig.viewport);
+  return (
+    <svg class="map-drawing map-terraces" aria-hidden="true">
+      {TERRACE_STROKES.map(({ width, color }) => (
+        <path key={width} d={path} stroke={color} stroke-width={width} />
+      ))}
+    </svg>
+  );
 }
 
 /** The ground or tiles, the gestures and the buttons around a drawing. It fills a `.map` element. */
@@ -51,6 +69,7 @@ export function MapFrame({ rig, drawn, mapUrl, inPage = false, children, overlay
       <div class="map-front" style={{ bottom: hasTiles ? BACKDROP_CREDIT_HEIGHT : 0 }}>
         <div ref={surface} class={inPage ? 'map-surface map-in-page' : 'map-surface'}>
           <div ref={layer} class="map-layer" style={{ ...rig.viewport }}>
+            {!hasTiles && <Terraces rig={rig} camera={drawn} />}
             {children}
           </div>
         </div>

@@ -76,6 +76,7 @@
   pointer-events: none;
 }
 
+.map-terraces,
 .map-casing,
 .map-line {
   fill: none;
@@ -186,4 +187,8 @@
   box-shadow: var(--shadow-card);
   color: var(--navy);
   pointer-events: auto;
+}
+
+.map-upright {
+  flex-direction: column-reverse;
 }

@@ -11,15 +11,19 @@ export function EndCard({ story, playback, onAgain }: { story: Story; playback: 
   const { race } = story;
   const names = contributorNames(story.moments);
   return (
-    <div class="replay-end">
+    <div class="replay-end" data-testid="replay-end">
       <section aria-label="The result">
-        <h3>Finish time</h3>
-        <p class="replay-result">{formatDuration(race.finishSeconds)}</p>
-        <p>
-          {formatKm(race.distanceM)} · {formatPace(race.avgPaceSecPerKm)} /km
-        </p>
+        <div class="replay-titles">
+          <p class="replay-race" dir="auto">
+            {race.name}
+          </p>
+          <p class="replay-result">{formatDuration(race.finishSeconds)}</p>
+          <p>
+            {formatKm(race.distanceM)} · {formatPace(race.avgPaceSecPerKm)} /km
+          </p>
+        </div>
         {names.length > 0 && (
-          <>
+          <div class="replay-credits">
             <h3 id="replay-thanks">With thanks to</h3>
             <ul aria-labelledby="replay-thanks" tabIndex={0}>
               {names.map((name) => (
@@ -28,7 +32,7 @@ export function EndCard({ story, playback, onAgain }: { story: Story; playback: 
                 </li>
               ))}
             </ul>
-          </>
+          </div>
         )}
         <Button variant="lime" icon={ICON_AGAIN} wide onClick={onAgain}>
           Play again

@@ -6,12 +6,12 @@ import type { Playback } from './Playback';
 const REFRESH_MS = 100;
 
 /** Poppins' digits differ in width, so each gets a box of its own and the figure does not tremble as it counts. */
-function Figure({ label, value }: { label: string; value: string }) {
+function Figure({ name, label, value }: Record<'name' | 'label' | 'value', string>) {
   const [number = '', unit] = value.split(' ');
   return (
     <div class="replay-figure">
       <dt>{label}</dt>
-      <dd>
+      <dd data-testid={`replay-${name}`}>
         {Array.from(number, (character) => (/\d/.test(character) ? <b>{character}</b> : character))}
         {unit && <small> {unit}</small>}
       </dd>
@@ -26,10 +26,10 @@ export function Figures({ playback }: { playback: Playback }) {
   const arrived = phase !== 'running';
   return (
     <dl class="replay-figures">
-      <Figure label={arrived ? 'Finish' : 'Time'} value={formatDuration(clockSec)} />
-      <Figure label="Distance" value={formatKm(distM, playback.plan.distanceM < 10_000 ? 2 : 1)} />
-      <Figure label={arrived ? 'Avg pace' : 'Pace'} value={`${formatPace(paceSecPerKm)} /km`} />
-      {eleM !== null && <Figure label="Elevation" value={formatMetres(eleM)} />}
+      <Figure name="clock" label={arrived ? 'Finish' : 'Time'} value={formatDuration(clockSec)} />
+      <Figure name="distance" label="Distance" value={formatKm(distM, playback.plan.distanceM < 10_000 ? 2 : 1)} />
+      <Figure name="pace" label={arrived ? 'Avg pace' : 'Pace'} value={`${formatPace(paceSecPerKm)} /km`} />
+      {eleM !== null && <Figure name="elevation" label="Elevation" value={formatMetres(eleM)} />}
     </dl>
   );
 }

@@ -1,4 +1,4 @@
-import { popupPictureUrl } from '@race-story/core';
+import { popupPictureUrl, type cheerType } from '@race-story/core';
 import type { StoryMoment } from '@race-story/core/api';
 import { useEffect, useRef, useState } from 'preact/hooks';
 import { Icon } from '../shared/Icon';
@@ -14,8 +14,7 @@ interface PopupTileProps extends TileActions {
   moment: StoryMoment;
   /** A tile that shares its card carries its own nickname. */
   named: boolean;
-  /** Lines of a cheer that fit. */
-  lines: number;
+  type: ReturnType<typeof cheerType>;
   clip: 'poster' | 'paused' | 'playing';
 }
 
@@ -50,7 +49,7 @@ function InlineClip({ url, poster, playing }: { url: string; poster: string; pla
   );
 }
 
-export function PopupTile({ moment, named, lines, clip, onOpen, onGone }: PopupTileProps) {
+export function PopupTile({ moment, named, type, clip, onOpen, onGone }: PopupTileProps) {
   const picture = popupPictureUrl(moment);
   const clipUrl = clip !== 'poster' && moment.media?.displayUrl;
   return (
@@ -64,7 +63,11 @@ export function PopupTile({ moment, named, lines, clip, onOpen, onGone }: PopupT
       {picture ? (
         <img src={picture} alt="" decoding="async" draggable={false} onError={() => onGone(moment.id)} />
       ) : (
-        <span class="replay-words" dir="auto" style={{ WebkitLineClamp: String(lines) }}>
+        <span
+          class="replay-words"
+          dir="auto"
+          style={{ fontSize: type.fontSize, lineHeight: `${type.lineHeight}px`, WebkitLineClamp: String(type.lines) }}
+        >
           {moment.text}
         </span>
       )}

@@ -1,4 +1,5 @@
 import {
+  cheerType,
   formatKm,
   placePopup,
   playingClip,
@@ -9,7 +10,7 @@ import {
   type ReplayPopup,
 } from '@race-story/core';
 import type { StoryMoment } from '@race-story/core/api';
-import { useState } from 'preact/hooks';
+import { useMemo, useState } from 'preact/hooks';
 import type { CameraRig } from '../map/CameraRig';
 import { prefersReducedMotion } from '../map/motion';
 import { useWatched } from '../map/watch';
@@ -29,8 +30,6 @@ export interface PopupContents {
 
 /** The length of the fade in `.replay-leaving`. */
 const LEAVE_MS = 180;
-/** A cheer's line and the padding around it, as in popups.css. */
-const CHEER_PX = { alone: { line: 21, padding: 16 }, shared: { line: 18, padding: 26 } };
 
 function Popup({
   popup,
@@ -45,17 +44,19 @@ function Popup({
   const running = useWatched(playback, () => playback.running);
   const [entering] = useState(running);
   const leaving = useWatched(playback, () => playback.running && playback.frame.ms > popup.endMs - LEAVE_MS);
-  useWatched(playback, () => Math.floor(playback.frame.ms / POPUP_DODGE_MS));
 
-  const { left, top, width, height, columns, scale, anchor, pointer } = placePopup(
+  const { left, top, width, height, columns, scale, dodges, anchor, pointer } = placePopup(
     plan,
     { ...popup, momentIds: moments.map((moment) => moment.id) },
     { camera, viewport: rig.viewport, insets },
     playback.frame.ms,
   );
+  useWatched(playback, () => dodges && Math.floor(playback.frame.ms / POPUP_DODGE_MS));
   const alone = moments.length === 1 ? moments[0] : undefined;
-  const { line, padding } = CHEER_PX[alone ? 'alone' : 'shared'];
-  const tileHeight = (height / scale - POPUP_CAPTION_HEIGHT) / Math.ceil(moments.length / columns);
+  const tile = {
+    width: width / columns - 6,
+    height: (height - POPUP_CAPTION_HEIGHT * scale) / Math.ceil(moments.length / columns),
+  };
   const clip = prefersReducedMotion() ? undefined : playingClip(moments);
 
   return (
@@ -86,7 +87,7 @@ function Popup({
               key={moment.id}
               moment={moment}
               named={!alone}
-              lines={Math.max(Math.floor((tileHeight - padding) / line), 1)}
+              type={cheerType(moment.text ?? '', tile, scale, !alone)}
               clip={moment !== clip ? 'poster' : running ? 'playing' : 'paused'}
               {...actions}
             />
@@ -101,17 +102,25 @@ function Popup({
   );
 }
 
+/** Preact skips an element that it has seen before, so a popup is left alone when the other comes or goes. */
+function KeptPopup(props: StageProps & PopupContents & { popup: ReplayPopup }) {
+  const { popup, momentsById, goneIds, playback, rig, insets, onOpen, onGone } = props;
+  return useMemo(() => {
+    const moments = popupMoments(popup, momentsById, goneIds);
+    return moments.length > 0 ? <Popup {...{ popup, moments, playback, rig, insets, onOpen, onGone }} /> : null;
+  }, [popup, momentsById, goneIds, playback, rig, insets, onOpen, onGone]);
+}
+
 /** The popups of the current frame. It renders only when one comes or goes. */
-export function Popups({ momentsById, goneIds, ...stage }: StageProps & PopupContents) {
+export function Popups(stage: StageProps & PopupContents) {
   const { playback } = stage;
   const from = useWatched(playback, () => playback.frame.popupsFrom);
   const to = useWatched(playback, () => playback.frame.popupsTo);
   return (
     <div class="replay-popups">
-      {playback.plan.popups.slice(from, to).map((popup) => {
-        const moments = popupMoments(popup, momentsById, goneIds);
-        return moments.length > 0 && <Popup key={popup.index} popup={popup} moments={moments} {...stage} />;
-      })}
+      {playback.plan.popups.slice(from, to).map((popup) => (
+        <KeptPopup key={popup.index} popup={popup} {...stage} />
+      ))}
     </div>
   );
 }

@@ -1,9 +1,9 @@
-import { BACKDROP_CREDIT_HEIGHT, space, type Viewport } from '@race-story/core';
+import { BACKDROP_CREDIT_HEIGHT, popupSpotsPath, space, type Viewport } from '@race-story/core';
 import type { ComponentChildren } from 'preact';
 import { useRef } from 'preact/hooks';
 import { MapFrame } from '../map/MapFrame';
 import { RouteMarks } from '../map/RouteMarks';
-import { useCameraRig } from '../map/useCameraRig';
+import { CONTROLS_HEIGHT, isWideMap, useCameraRig } from '../map/useCameraRig';
 import { useSize } from '../map/useSize';
 import { useWatched } from '../map/watch';
 import { Dot } from './Dot';
@@ -24,10 +24,16 @@ function Scene({ viewport, mapUrl, children, ...popupProps }: StageProps & { vie
   const { track, hasLine } = playback.plan;
   const rig = useCameraRig(track, viewport, mapUrl !== null);
   const camera = useWatched(rig, () => rig.drawn);
-  const bottom = space.sm + (mapUrl ? BACKDROP_CREDIT_HEIGHT : 0);
+  const insets = {
+    top: space.sm,
+    right: space.sm,
+    bottom: space.sm + (mapUrl ? BACKDROP_CREDIT_HEIGHT : 0),
+    left: space.sm,
+  };
+  insets[isWideMap(viewport) ? 'right' : 'bottom'] += CONTROLS_HEIGHT + space.xs;
   const overlay = (
     <>
-      <Popups rig={rig} insets={{ top: space.sm, right: space.sm, bottom, left: space.sm }} {...popupProps} />
+      <Popups rig={rig} insets={insets} {...popupProps} />
       {hasLine && <Dot playback={playback} rig={rig} />}
       {children}
     </>
@@ -42,10 +48,15 @@ function Scene({ viewport, mapUrl, children, ...popupProps }: StageProps & { vie
       </>
     );
   }
+  const spots = popupSpotsPath(playback.plan, camera, viewport);
   return (
     <MapFrame rig={rig} drawn={camera} mapUrl={mapUrl} overlay={overlay}>
       <svg class="map-drawing" role="img" aria-label="Map of the route">
         <Trail playback={playback} camera={camera} viewport={viewport} />
+      </svg>
+      <svg class="map-drawing" aria-hidden="true">
+        <path class="map-casing replay-spots" d={spots} />
+        <path class="map-line replay-spots" d={spots} />
         <RouteMarks line={track} projected={track} camera={camera} viewport={viewport} />
       </svg>
     </MapFrame>
@@ -57,7 +68,7 @@ export function Stage(props: StageProps) {
   const box = useRef<HTMLDivElement>(null);
   const viewport = useSize(box);
   return (
-    <div ref={box} class="map replay-stage">
+    <div ref={box} class="map replay-stage" data-testid="replay-stage">
       {viewport && <Scene viewport={viewport} {...props} />}
     </div>
   );

@@ -2,7 +2,13 @@
   padding: var(--space-sm) max(var(--space-md), env(safe-area-inset-right))
     max(var(--space-sm), env(safe-area-inset-bottom)) max(var(--space-md), env(safe-area-inset-left));
   overflow: hidden;
-  border-top: 1px solid var(--grey-200);
+  background: var(--navy);
+  color: var(--white);
+  --focus: var(--white);
+}
+
+.replay-controls .profile-axis {
+  fill: var(--grey-300);
 }
 
 .replay-profile {
@@ -23,14 +29,18 @@
 }
 
 .replay-heights .profile-area {
-  fill-opacity: 0.45;
+  fill-opacity: 0.8;
 }
 
-/* Pales the part not yet run. It slides along with the dot, so the chart is never redrawn. */
+.replay-heights .profile-line {
+  stroke: var(--route-ahead);
+}
+
+/* Dims the part not yet run. It slides along with the dot, so the chart is never redrawn. */
 .replay-veil {
   position: absolute;
   inset: 0;
-  background: rgb(255 255 255 / 62%);
+  background: rgb(15 42 63 / 60%);
   pointer-events: none;
   will-change: transform;
 }
@@ -52,8 +62,8 @@
 .replay-bar > :first-child {
   width: 48px;
   height: 48px;
-  background: var(--navy);
-  color: var(--white);
+  background: var(--lime);
+  color: var(--navy);
 }
 
 .replay-bar > :first-child .icon {
@@ -83,15 +93,15 @@
 }
 
 .replay-track {
-  inset: 19px 0;
+  inset: 20px 0;
   overflow: hidden;
-  background: var(--grey-300);
+  background: var(--navy-soft);
 }
 
 .replay-track span {
   position: absolute;
   inset: 0;
-  background: var(--navy);
+  background: var(--lime);
   will-change: transform;
 }
 
@@ -100,7 +110,7 @@
   width: 100%;
   height: 1px;
   overflow: visible;
-  stroke: var(--route-blue);
+  stroke: var(--lime);
   stroke-linecap: round;
   stroke-width: 5;
 }
@@ -110,14 +120,13 @@
   left: -9px;
   width: 18px;
   height: 18px;
-  border: 3px solid var(--navy);
   border-radius: 50%;
-  background: var(--lime);
+  background: var(--white);
   will-change: transform;
 }
 
 .replay-scrubber:active .replay-thumb {
-  box-shadow: 0 0 0 8px rgb(15 42 63 / 15%);
+  box-shadow: 0 0 0 8px rgb(255 255 255 / 25%);
 }
 
 .replay-scrubber :focus-visible ~ .replay-thumb {

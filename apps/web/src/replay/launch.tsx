@@ -3,7 +3,7 @@ import { useEffect, useState } from 'preact/hooks';
 import { Button } from '../shared/Button';
 import { ICON_PLAY } from '../shared/icons';
 import './launch.css';
-import type { ReplayPlayer } from './ReplayPlayer';
+import { showOverPage } from './showOverPage';
 
 interface ReplayButtonProps {
   story: Story;
@@ -11,10 +11,9 @@ interface ReplayButtonProps {
   variant?: 'primary' | 'lime';
 }
 
-interface Showing {
-  Player: typeof ReplayPlayer;
-  audio: HTMLAudioElement | null;
-}
+let player: Promise<typeof import('./ReplayPlayer')> | undefined;
+/** A second `import()` would wait for a task of its own, and so for a frame of the page. */
+const loadPlayer = () => (player ??= import('./ReplayPlayer'));
 
 /** Safari has no idle callback. */
 const whenIdle = (task: () => void) => ('requestIdleCallback' in window ? requestIdleCallback(task) : setTimeout(task));
@@ -31,12 +30,14 @@ function startMusic({ race }: Story): HTMLAudioElement | null {
 /** The "Play replay" button, and the player while it is open. The player is a chunk of its own, fetched when idle. */
 export function ReplayButton({ story, mapUrl, variant = 'primary' }: ReplayButtonProps) {
   const [status, setStatus] = useState<'waking' | 'ready' | 'opening' | 'failed'>('waking');
-  const [showing, setShowing] = useState<Showing | null>(null);
 
   useEffect(() => {
     setStatus('ready');
     whenIdle(
-      () => void import('./ReplayPlayer').then(({ prepareReplay }) => prepareReplay(story)).catch(() => undefined),
+      () =>
+        void loadPlayer()
+          .then(({ prepareReplay }) => prepareReplay(story))
+          .catch(() => undefined),
     );
   }, [story]);
 
@@ -47,7 +48,8 @@ export function ReplayButton({ story, mapUrl, variant = 'primary' }: ReplayButto
     const audio = startMusic(story);
     setStatus('opening');
     try {
-      setShowing({ Player: (await import('./ReplayPlayer')).ReplayPlayer, audio });
+      const { ReplayPlayer } = await loadPlayer();
+      showOverPage((close) => <ReplayPlayer story={story} mapUrl={mapUrl} audio={audio} onClose={close} />);
       setStatus('ready');
     } catch {
       audio?.pause();
@@ -61,9 +63,6 @@ export function ReplayButton({ story, mapUrl, variant = 'primary' }: ReplayButto
         {status === 'failed' ? 'Reload the page' : 'Play replay'}
       </Button>
       {status === 'failed' && <p role="alert">The replay couldn’t be loaded. Check your connection, then reload.</p>}
-      {showing && (
-        <showing.Player story={story} mapUrl={mapUrl} audio={showing.audio} onClose={() => setShowing(null)} />
-      )}
     </div>
   );
 }

@@ -147,8 +147,12 @@
   flex-direction: column;
   align-items: flex-start;
   justify-content: center;
-  padding: 0 0.5em;
+  padding: 0 0.625em;
   background: var(--lime-tint);
+}
+
+.replay-cheer .replay-nickname {
+  font-weight: 400;
 }
 
 .replay-words {
@@ -156,16 +160,11 @@
   flex: none;
   width: 100%;
   overflow: hidden;
-  font-size: 0.8125em;
-  line-height: calc(18 / 13);
+  font-weight: 600;
   -webkit-box-orient: vertical;
 }
 
 .replay-alone .replay-words {
-  padding: 0 0.25em;
-  font-size: 0.9375em;
-  font-weight: 600;
-  line-height: calc(21 / 15);
   text-align: center;
 }
 

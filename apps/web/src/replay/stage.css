@@ -3,7 +3,9 @@
   contain: strict;
 }
 
-.replay-stage .map-layer {
+/* Each drawing has a layer of its own, so the growing trail repaints neither the ground nor the marks. */
+.replay-stage .map-layer,
+.replay-stage .map-drawing {
   will-change: transform;
 }
 
@@ -13,8 +15,17 @@
 }
 
 .map-line.replay-ahead {
-  stroke: var(--route-ahead);
-  stroke-width: 5;
+  stroke: var(--route-blue);
+  stroke-opacity: 0.5;
+}
+
+.map-casing.replay-spots {
+  stroke-width: 10;
+}
+
+.map-line.replay-spots {
+  stroke: var(--lime);
+  stroke-width: 7;
 }
 
 .map-line.replay-tail {
@@ -97,8 +108,16 @@
   text-transform: uppercase;
 }
 
-.replay-end p + h3 {
-  margin: var(--space-md) 0 var(--space-sm);
+.replay-race {
+  font-weight: 600;
+}
+
+.replay-credits {
+  display: flex;
+  flex-direction: column;
+  gap: var(--space-sm);
+  min-height: 5em;
+  margin-top: var(--space-md);
   padding-top: var(--space-lg);
   border-top: 1px solid var(--navy-soft);
 }
@@ -133,23 +152,23 @@
   margin-top: var(--space-lg);
 }
 
-@media (max-height: 480px) {
-  .replay-end section {
-    width: 520px;
-    padding: var(--space-md) var(--space-xl);
+/* On its side, a phone has the names beside the result. */
+@media (max-height: 480px) and (min-width: 560px) {
+  .replay-end section:has(.replay-credits) {
+    display: grid;
+    grid-template: 1fr auto / 1fr 1.3fr;
+    column-gap: var(--space-xl);
+    width: 640px;
   }
 
-  .replay-result {
-    font-size: var(--text-xxxl);
-  }
-
-  .replay-end p + h3 {
-    margin: var(--space-xs) 0;
-    padding-top: var(--space-xs);
-  }
-
-  .replay-end .button {
-    margin-top: var(--space-sm);
+  .replay-credits {
+    grid-area: 1 / 2 / 3;
+    justify-content: center;
+    margin: 0;
+    padding: 0 0 0 var(--space-xl);
+    border-top: 0;
+    border-left: 1px solid var(--navy-soft);
+    contain: size;
   }
 }
 

@@ -5,4 +5,5 @@ export * from './camera';
 export { clamp, positionOf, valueAtPosition } from './columns';
 export * from './marks';
 export * from './mercator';
+export * from './terraces';
 export * from './trace';

@@ -136,6 +136,11 @@ describe('marks and pins', () => {
     expect(kmAt(camera.zoom + 2)).toEqual(expect.arrayContaining([9, 10, 11, 12]));
   });
 
+  it('are fewer on an out-and-back, where the two ways would be jumbled', () => {
+    const { line, projected, camera } = mapOf(sharedCourse({ shape: 'out-and-back', distanceM: 21_097 }).line);
+    expect(core.kilometreMarks(line, projected, camera, viewport)[0].km).toBe(5);
+  });
+
   it('gather a crowd under one pin', () => {
     const { line, projected, camera } = mapOf(straightRace([[5000]]).line);
     const pins = core.momentPins(line, projected, [momentAt(1000), ...crowdAt(5000, 50)], camera);

@@ -19,6 +19,8 @@ export const MARK_GAP_PX = 28;
 /** A pin is a 44-point target, and two never overlap. */
 export const PIN_GAP_PX = 44;
 const MARK_SPACING_PX = 60;
+/** Marks nearer than this lie on different passes of one place. More than a few of them read as a jumble. */
+const CROWDED = { px: 40, share: 0.2 };
 
 function isWithin(a: MapPoint, b: MapPoint, reach: number): boolean {
   return Math.abs(a.x - b.x) < reach && Math.abs(a.y - b.y) < reach;
@@ -44,19 +46,27 @@ export function kilometreMarks(
   const ends = lineEnds(projected);
   if (!ends) return [];
   const pixels = worldPixels(camera.zoom);
-  const stepKm = roundStepUp((MARK_SPACING_PX / pixels) * (metresPerWorldUnit(ends.start.y) / 1000));
-  const firstKm = (Math.floor((line.distM[0] ?? 0) / 1000 / stepKm) + 1) * stepKm;
   const lastKm = (line.distM[line.distM.length - 1] ?? 0) / 1000;
-  const taken = [ends.start, ends.finish, ...avoid];
-  const marks: KilometreMark[] = [];
-  for (let km = firstKm; km <= lastKm; km += stepKm) {
-    const place = worldAtDistance(line, projected, km * 1000);
-    if (!isWithin(place, camera, Math.max(viewport.width, viewport.height) / pixels)) continue;
-    if (taken.some((other) => isWithin(place, other, MARK_GAP_PX / pixels))) continue;
-    taken.push(place);
-    marks.push({ km, ...place });
+
+  function marksEvery(leastKm: number): KilometreMark[] {
+    const stepKm = roundStepUp(leastKm);
+    const marks: KilometreMark[] = [];
+    let crowded = 0;
+    for (let km = (Math.floor((line.distM[0] ?? 0) / 1000 / stepKm) + 1) * stepKm; km <= lastKm; km += stepKm) {
+      const place = worldAtDistance(line, projected, km * 1000);
+      if (!isWithin(place, camera, Math.max(viewport.width, viewport.height) / pixels)) continue;
+      if (marks.some((other) => isWithin(place, other, CROWDED.px / pixels))) crowded++;
+      marks.push({ km, ...place });
+    }
+    return crowded > Math.max(marks.length * CROWDED.share, 1) ? marksEvery(stepKm + 1) : marks;
   }
-  return marks;
+
+  const taken = [ends.start, ends.finish, ...avoid];
+  return marksEvery((MARK_SPACING_PX / pixels) * (metresPerWorldUnit(ends.start.y) / 1000)).filter((mark) => {
+    const isClear = !taken.some((other) => isWithin(mark, other, MARK_GAP_PX / pixels));
+    if (isClear) taken.push(mark);
+    return isClear;
+  });
 }
 
 /** Gathers moments into pins that never overlap at this zoom. Each pin sits at the first of its moments. */

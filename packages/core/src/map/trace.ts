@@ -15,7 +15,12 @@ const MIN_STEP_PX = 2;
 const TENTHS = 10;
 
 /** The line as the camera sees it. */
-export function traceLine(projected: ProjectedLine, camera: MapCamera, viewport: Viewport): LineTrace {
+export function traceLine(
+  projected: ProjectedLine,
+  camera: MapCamera,
+  viewport: Viewport,
+  minStepPx = MIN_STEP_PX,
+): LineTrace {
   const origin = toScreen(camera, viewport, 0, 0);
   const pixels = worldPixels(camera.zoom);
   const last = projected.x.length - 1;
@@ -27,8 +32,10 @@ export function traceLine(projected: ProjectedLine, camera: MapCamera, viewport:
     const dx = Math.round((origin.x + x * pixels) * TENTHS) - penX;
     const dy = Math.round((origin.y + (projected.y[index] ?? 0) * pixels) * TENTHS) - penY;
     const step = index === 0 ? 0 : Math.sqrt(dx * dx + dy * dy) / TENTHS;
-    trace.lengthAt.push(trace.length + step);
-    if (index > 0 && index < last && step < MIN_STEP_PX) return;
+    if (index > 0 && index < last && step < minStepPx) return;
+    // The vertices that were left out share this step evenly.
+    const count = index + 1 - trace.lengthAt.length;
+    for (let left = count - 1; left >= 0; left--) trace.lengthAt.push(trace.length + step * (1 - left / count));
     trace.path += `${index === 0 ? 'M' : 'l'}${dx / TENTHS} ${dy / TENTHS}`;
     trace.length += step;
     penX += dx;

@@ -1,5 +1,5 @@
 // A player calls `planReplay` once, keeps a clock in milliseconds, and draws `replayFrameAt(plan, ms)`.
-export { POPUP_CAPTION_HEIGHT } from './cardSize';
+export { cheerType, POPUP_CAPTION_HEIGHT } from './cardSize';
 export * from './contents';
 export * from './frame';
 export * from './music';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { crowdAt, momentAt, races, SEEDED, sharedCourse } from '../../test/replayInputs';
-import { fitCamera, placePopup, planReplay, replayFrameAt, toScreen } from '..';
+import { crowdAt, momentAt, races, SEEDED, sharedCourse, straightRace } from '../../test/replayInputs';
+import { cheerType, fitCamera, placePopup, planReplay, replayFrameAt, toScreen } from '..';
 
 const DOT_RADIUS = 10;
 const insets = { top: 8, right: 8, bottom: 38, left: 8 };
@@ -64,6 +64,18 @@ describe('a popup', () => {
     ]);
     expect(length).toBeLessThan(110);
     expect(placePopup(plan, popup, stage, popup.endMs - 1)).toEqual(placed);
+  });
+
+  it('takes the empty ground beside a narrow route, and leaves the route in view', () => {
+    const plan = planReplay(straightRace([[10_000, 3000]], crowdAt(3000, 4, 'photo')));
+    const { left, width } = placePopup(plan, plan.popups[0], stageFor(plan, VIEWPORTS[3]), 0);
+    expect(left > 720 || left + width < 720).toBe(true);
+  });
+
+  it('sets a short cheer large, and cuts a long one at the lines that fit', () => {
+    const tile = { width: 154, height: 120 };
+    expect(cheerType('Go on!', tile, 1, true).fontSize).toBe(24);
+    expect(cheerType('Go on! '.repeat(40), tile, 1, true)).toMatchObject({ fontSize: 13, lines: 5 });
   });
 
   it.each([

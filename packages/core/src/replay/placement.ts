@@ -21,6 +21,8 @@ export interface PopupPlacement extends Viewport {
   columns: number;
   /** 1 on a phone, and up to 1.5 on a large screen. Text and the caption strip grow by it; the box already has. */
   scale: number;
+  /** The dot leaves it no lasting room, so it must be placed again at each multiple of `POPUP_DODGE_MS`. */
+  dodges: boolean;
   /** The popup's place on the route. */
   anchor: MapPoint;
   /** A line from just inside the card (`x`, `y`) to the anchor, drawn under card and dot. `angle` is in radians. */
@@ -38,18 +40,22 @@ const TRAIL_SAMPLES = 24;
 /** With the map magnified the dot may cross the whole screen in one popup. The card then dodges it this often. */
 export const POPUP_DODGE_MS = 250;
 
-function boxAround(point: MapPoint, reach: number): Box {
+/** The dot's pixels at even steps between two times. */
+function trail(plan: ReplayPlan, stage: PopupStage, fromMs: number, toMs: number): MapPoint[] {
   'worklet';
-  return { left: point.x - reach, top: point.y - reach, right: point.x + reach, bottom: point.y + reach };
-}
-
-/** Everywhere that the dot goes between two times. */
-function trailBox(plan: ReplayPlan, stage: PopupStage, fromMs: number, toMs: number): Box {
-  'worklet';
-  const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  const points: MapPoint[] = [];
   for (let sample = 0; sample <= TRAIL_SAMPLES; sample++) {
     const dot = replayDotAt(plan, fromMs + ((toMs - fromMs) * sample) / TRAIL_SAMPLES);
-    const { x, y } = toScreen(stage.camera, stage.viewport, dot.x, dot.y);
+    points.push(toScreen(stage.camera, stage.viewport, dot.x, dot.y));
+  }
+  return points;
+}
+
+/** The room that the dot needs at all of these points. */
+function boxAround(points: readonly MapPoint[]): Box {
+  'worklet';
+  const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (const { x, y } of points) {
     box.left = Math.min(box.left, x - DOT_CLEARANCE);
     box.top = Math.min(box.top, y - DOT_CLEARANCE);
     box.right = Math.max(box.right, x + DOT_CLEARANCE);
@@ -74,16 +80,25 @@ function territory(popup: ReplayPopup, { viewport, insets }: PopupStage): Box {
 /** The largest boxes that are left of `rooms` above, below and beside an obstacle. They may overlap. */
 function roomsAround(rooms: readonly Box[], obstacle: Box): Box[] {
   'worklet';
-  return rooms.flatMap((room) => [
-    { ...room, bottom: Math.min(room.bottom, obstacle.top) },
-    { ...room, top: Math.max(room.top, obstacle.bottom) },
-    { ...room, right: Math.min(room.right, obstacle.left) },
-    { ...room, left: Math.max(room.left, obstacle.right) },
-  ]);
+  return rooms
+    .flatMap((room) => [
+      { ...room, bottom: Math.min(room.bottom, obstacle.top) },
+      { ...room, top: Math.max(room.top, obstacle.bottom) },
+      { ...room, right: Math.min(room.right, obstacle.left) },
+      { ...room, left: Math.max(room.left, obstacle.right) },
+    ])
+    .filter((room) => room.right > room.left && room.bottom > room.top);
 }
 
-/** The card that keeps most of its size and is nearest to the anchor, or null if every room is under `smallest`. */
-function bestCard(rooms: readonly Box[], size: Viewport, anchor: MapPoint, smallest: Viewport): Box | null {
+/** What a card is placed by: its ideal size, its place, and points along the route, which it would rather not hide. */
+interface Wish {
+  size: Viewport;
+  anchor: MapPoint;
+  route: MapPoint[];
+}
+
+/** The card that keeps most of its size, hides least and is nearest, or null if every room is under `smallest`. */
+function bestCard(rooms: readonly Box[], { size, anchor, route }: Wish, smallest: Viewport): Box | null {
   'worklet';
   let best: Box | null = null;
   let bestScore = -Infinity;
@@ -97,7 +112,8 @@ function bestCard(rooms: readonly Box[], size: Viewport, anchor: MapPoint, small
       anchor.x - clamp(anchor.x, left, left + width),
       anchor.y - clamp(anchor.y, top, top + height),
     );
-    const score = (width * height) / (size.width * size.height) - away / 1000;
+    const hidden = route.filter(({ x, y }) => x > left && x < left + width && y > top && y < top + height);
+    const score = (width * height) / (size.width * size.height) - away / 1000 - hidden.length / route.length / 2;
     if (score <= bestScore) continue;
     best = { left, top, right: left + width, bottom: top + height };
     bestScore = score;
@@ -125,17 +141,16 @@ export function placePopup(plan: ReplayPlan, popup: ReplayPopup, stage: PopupSta
   const size = { width: popup.size.width * scale, height: popup.size.height * scale };
   const anchor = toScreen(stage.camera, viewport, popup.x, popup.y);
   const whole = territory(popup, stage);
-  const clear = plan.hasLine ? roomsAround([whole], trailBox(plan, stage, popup.startMs, popup.endMs)) : [whole];
-  const aside = plan.hasLine ? roomsAround(clear, boxAround(anchor, DOT_CLEARANCE)) : clear;
+  const wish = { size, anchor, route: trail(plan, stage, 0, plan.runMs) };
+  const clearOfDot = (fromMs: number, toMs: number) =>
+    roomsAround([whole], boxAround(trail(plan, stage, fromMs, toMs)));
+  const clear = plan.hasLine ? clearOfDot(popup.startMs, popup.endMs) : [whole];
+  const aside = plan.hasLine ? roomsAround(clear, boxAround([anchor])) : clear;
+  const offRoute = plan.hasLine ? roomsAround(aside, boxAround(wish.route)) : [];
   const sliceMs = Math.floor(ms / POPUP_DODGE_MS) * POPUP_DODGE_MS;
+  const steady = bestCard([...aside, ...offRoute], wish, SMALLEST_CARD) ?? bestCard(clear, wish, SMALLEST_CARD);
   const card =
-    bestCard(aside, size, anchor, SMALLEST_CARD) ??
-    bestCard(clear, size, anchor, SMALLEST_CARD) ??
-    bestCard(roomsAround([whole], trailBox(plan, stage, sliceMs, sliceMs + POPUP_DODGE_MS)), size, anchor, {
-      width: 1,
-      height: 1,
-    }) ??
-    whole;
+    steady ?? bestCard(clearOfDot(sliceMs, sliceMs + POPUP_DODGE_MS), wish, { width: 1, height: 1 }) ?? whole;
 
   const width = card.right - card.left;
   const height = card.bottom - card.top;
@@ -150,7 +165,21 @@ export function placePopup(plan: ReplayPlan, popup: ReplayPopup, stage: PopupSta
     height,
     columns: bestColumns(popup, width, height - POPUP_CAPTION_HEIGHT * scale),
     scale,
+    dodges: steady === null,
     anchor,
     pointer: { x, y, length: Math.hypot(anchor.x - x, anchor.y - y), angle: Math.atan2(anchor.y - y, anchor.x - x) },
   };
+}
+
+const SPOT_GAP_PX = 18;
+
+/** SVG path data, to be stroked with round caps: a spot wherever someone was waiting, thinned so that none touch. */
+export function popupSpotsPath(plan: ReplayPlan, camera: MapCamera, viewport: Viewport): string {
+  const spots: MapPoint[] = [];
+  for (const popup of plan.popups) {
+    if (popup.atFinish) continue;
+    const spot = toScreen(camera, viewport, popup.x, popup.y);
+    if (spots.every(({ x, y }) => Math.hypot(x - spot.x, y - spot.y) >= SPOT_GAP_PX)) spots.push(spot);
+  }
+  return spots.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.01`).join('');
 }

@@ -99,6 +99,12 @@ describe('popups', () => {
     expect([59_999, 60_000, 81_000].map((ms) => replayFrameAt(plan, ms).phase)).toEqual(['running', 'finale', 'ended']);
   });
 
+  it('keep their times where nothing of the route is visible', () => {
+    const line = { lat: [], lon: [], distM: [], eleM: [], elapsedSec: [] };
+    const plan = planReplay({ line, distanceM: 5000, finishSeconds: 1500, moments: [momentAt(2500), momentAt(5000)] });
+    expect(plan.popupStartsMs).toEqual([30_000, 60_000]);
+  });
+
   it('pass over a moment whose file is gone', () => {
     const photo = momentAt(1000, 'kept', 'photo');
     const failed = { ...photo, id: 'failed', media: { ...photo.media, status: 'failed' } };

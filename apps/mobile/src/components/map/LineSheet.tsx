@@ -1,4 +1,12 @@
-import { groundGrid, palette, routeStroke, type MapCamera, type Viewport } from '@race-story/core';
+import {
+  groundGrid,
+  palette,
+  routeStroke,
+  TERRACE_STROKES,
+  terracePath,
+  type MapCamera,
+  type Viewport,
+} from '@race-story/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -18,15 +26,27 @@ function gridPath(camera: MapCamera, sheet: Viewport): string {
   return path;
 }
 
+function Ground({ view: { projected, drawn, viewport }, sheet }: { view: MapView; sheet: Viewport }) {
+  const path = terracePath(projected, drawn, viewport);
+  return (
+    <>
+      <Path d={gridPath(drawn, sheet)} stroke={palette.mapGrid} strokeWidth={1} fill="none" />
+      {TERRACE_STROKES.map(({ width, color }) => (
+        <Path key={width} d={path} stroke={color} strokeWidth={width} {...ROUND_LINE} />
+      ))}
+    </>
+  );
+}
+
 /**
- * The one SVG of a map, in the viewport's pixels, with the plain ground where there are no tiles. Android keeps a
+ * An SVG of a map, in the viewport's pixels, with the plain ground where there are no tiles. Android keeps a
  * bitmap for every SVG, so it is never much larger than the viewport.
  */
 export function LineSheet({ view, hasTiles, children }: { view: MapView; hasTiles: boolean; children: ReactNode }) {
   const sheet = { width: view.viewport.width + 2 * OVERDRAW, height: view.viewport.height + 2 * OVERDRAW };
   return (
     <Svg {...sheet} viewBox={`${-OVERDRAW} ${-OVERDRAW} ${sheet.width} ${sheet.height}`} style={styles.sheet}>
-      {!hasTiles && <Path d={gridPath(view.drawn, sheet)} stroke={palette.mapGrid} strokeWidth={1} fill="none" />}
+      {!hasTiles && <Ground view={view} sheet={sheet} />}
       {children}
     </Svg>
   );

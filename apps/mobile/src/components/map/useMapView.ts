@@ -27,6 +27,8 @@ const REDRAW_ZOOM = 0.6;
 const GLIDE_MS = 250;
 
 export interface MapView {
+  /** The line that it is fitted to. */
+  projected: ProjectedLine;
   viewport: Viewport;
   limits: CameraLimits;
   /** Follows the fingers, on the UI thread. */
@@ -93,6 +95,7 @@ export function useMapView(projected: ProjectedLine, viewport: Viewport, padding
     };
     const centre = { x: viewport.width / 2, y: viewport.height / 2 };
     return {
+      projected,
       viewport,
       limits,
       camera,
@@ -103,5 +106,5 @@ export function useMapView(projected: ProjectedLine, viewport: Viewport, padding
       zoomBy: (factor) => glideTo(zoomCameraAt(moved.value ?? fitted, viewport, centre, factor, limits)),
       fit: () => glideTo(null),
     };
-  }, [viewport, limits, camera, drawn, fitted, moved, glide, glideFrom]);
+  }, [projected, viewport, limits, camera, drawn, fitted, moved, glide, glideFrom]);
 }

@@ -72,12 +72,15 @@ export function Player({ race, plan, moments }: Props) {
   return (
     <View role="main" style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
-      <View style={[styles.head, isWide && styles.wideHead, clearOf({ ...insets, bottom: 0 })]}>
+      <View style={[isWide && styles.wideHead, clearOf({ ...insets, bottom: 0 })]}>
         <View style={[styles.bar, isWide && layout.fill]}>
           <IconButton icon="close" label={t('close')} color={palette.white} onPress={leave} />
           <AppText role="heading" variant="strong" color={palette.white} numberOfLines={1} style={layout.fill}>
             {race.name}
           </AppText>
+          {phase === 'finale' && (
+            <Button compact variant="accent" label={t('skip')} onPress={() => actions.seekTo(plan.totalMs)} />
+          )}
           <IconButton icon="musical-notes" label={t('music.choose')} color={palette.white} onPress={chooseMusic} />
           {fullScreen && (
             <IconButton
@@ -109,19 +112,12 @@ export function Player({ race, plan, moments }: Props) {
             onOpenMoment={openMoment}
           />
         )}
-        {phase === 'finale' && (
-          <Button
-            compact
-            label={t('skip')}
-            icon="play-skip-forward"
-            onPress={() => actions.seekTo(plan.totalMs)}
-            style={styles.skip}
-          />
+        {phase === 'ended' && (
+          <EndCard raceName={race.name} plan={plan} moments={moments} isWide={isWide} onPlayAgain={actions.play} />
         )}
-        {phase === 'ended' && <EndCard raceName={race.name} plan={plan} moments={moments} onPlayAgain={actions.play} />}
       </View>
 
-      <View style={[styles.foot, clearOf({ ...insets, top: 0 })]}>
+      <View style={clearOf({ ...insets, top: 0 })}>
         {showsProfile && <ReplayProfile plan={plan} frame={frame} scrub={actions.scrub} />}
         <View style={styles.controls}>
           <IconButton

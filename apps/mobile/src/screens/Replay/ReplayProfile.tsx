@@ -45,7 +45,7 @@ function SizedProfile({
   const dot = useAnimatedStyle(() => ({ transform: [{ translateX: point.value.x }, { translateY: point.value.y }] }));
   return (
     <ScrubArea testID="replay-profile" scrub={scrub} timeAt={timeAt}>
-      <ProfileChart series={series} shape={shape} />
+      <ProfileChart series={series} shape={shape} ground="navy" />
       <View style={styles.profileWindow}>
         <Animated.View style={[styles.profileAhead, ownLayer, ahead]} />
       </View>

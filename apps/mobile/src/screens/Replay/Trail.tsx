@@ -1,4 +1,5 @@
 import {
+  clamp,
   palette,
   positionOf,
   routeStroke,
@@ -9,7 +10,7 @@ import {
   type ReplayFrame,
 } from '@race-story/core';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedProps,
   useAnimatedStyle,
@@ -25,21 +26,27 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** The large drawing is filled in this many pixels at a time. */
 const STRIDE = 56;
-const HEAD_REACH = STRIDE + routeStroke.casing;
+/** The bright stretch behind the dot. It also shows progress on a lap whose line is filled in already. */
+const GLOW = 32;
+/** The dot hides a gap this long between itself and the line. */
+const STEP = 3;
+const AHEAD = '#9dc0fa';
+const CASING = { stroke: palette.routeCasing, strokeWidth: routeStroke.casing, ...ROUND_LINE };
+const HEAD_REACH = STRIDE + GLOW + routeStroke.casing;
 const HEAD_SIZE = 2 * HEAD_REACH;
 const FILL = { stroke: palette.routeBlue, strokeWidth: routeStroke.line, ...ROUND_LINE };
 
-/** The line between two fractional vertices, in pixels from the first. */
-function headPath({ x, y }: ProjectedLine, from: number, to: number, pixels: number): string {
+/** The line between two fractional vertices, in pixels from the one at `origin`. */
+function headPath({ x, y }: ProjectedLine, origin: number, from: number, to: number, pixels: number): string {
   'worklet';
-  const originX = valueAtPosition(x, from);
-  const originY = valueAtPosition(y, from);
-  let path = 'M0 0';
-  for (let next = Math.floor(from) + 1; next < to + 1; next++) {
-    const position = Math.min(next, to);
+  const originX = valueAtPosition(x, origin);
+  const originY = valueAtPosition(y, origin);
+  let path = '';
+  for (let next = Math.floor(from); next < to + 1; next++) {
+    const position = clamp(next, from, to);
     const across = Math.round((valueAtPosition(x, position) - originX) * pixels * 10) / 10;
     const down = Math.round((valueAtPosition(y, position) - originY) * pixels * 10) / 10;
-    path += `L${across} ${down}`;
+    path += `${path ? 'L' : 'M'}${across} ${down}`;
   }
   return path;
 }
@@ -53,17 +60,28 @@ interface Props {
 
 /**
  * The route, filled in behind the dot. Any change to an SVG paints all of it again, on Android in software, so the
- * map-sized one changes only once a stride and a small one draws the rest of the way to the dot on every frame.
+ * map-sized one changes only once a stride and a small one draws the rest of the way to the dot.
  */
 export function Trail({ view, hasTiles, projected, frame }: Props) {
   const { drawn, viewport } = view;
   const { path, length, lengthAt } = useMemo(() => traceLine(projected, drawn, viewport), [projected, drawn, viewport]);
   const pixels = worldPixels(drawn.zoom);
 
-  const filled = useDerivedValue(() => Math.floor(valueAtPosition(lengthAt, frame.value.position) / STRIDE) * STRIDE);
+  const reached = useDerivedValue(() => Math.floor(valueAtPosition(lengthAt, frame.value.position) / STEP) * STEP);
+  const filled = useDerivedValue(() => Math.floor(Math.max(reached.value - GLOW, 0) / STRIDE) * STRIDE);
   const headFrom = useDerivedValue(() => positionOf(lengthAt, filled.value));
+  const paths = useDerivedValue(() => {
+    const to = positionOf(lengthAt, reached.value);
+    return {
+      head: headPath(projected, headFrom.value, headFrom.value, to, pixels),
+      glow: headPath(projected, headFrom.value, positionOf(lengthAt, reached.value - GLOW), to, pixels),
+    };
+  });
   const body = useAnimatedProps(() => ({ strokeDashoffset: length - filled.value }));
-  const head = useAnimatedProps(() => ({ d: headPath(projected, headFrom.value, frame.value.position, pixels) }));
+  const bodyCasing = useAnimatedProps(() => ({ strokeDashoffset: length - filled.value }));
+  const head = useAnimatedProps(() => ({ d: paths.value.head }));
+  const headCasing = useAnimatedProps(() => ({ d: paths.value.head }));
+  const glow = useAnimatedProps(() => ({ d: paths.value.glow }));
   const headPlace = useAnimatedStyle(() => ({
     transform: [
       { translateX: (valueAtPosition(projected.x, headFrom.value) - drawn.x) * pixels },
@@ -74,12 +92,20 @@ export function Trail({ view, hasTiles, projected, frame }: Props) {
   return (
     <>
       <LineSheet view={view} hasTiles={hasTiles}>
-        <CasedLine path={path} color={palette.routeAhead} />
-        <AnimatedPath d={path} strokeDasharray={[length, length + STRIDE]} animatedProps={body} {...FILL} />
+        <CasedLine path={path} color={AHEAD} casingColor={palette.white} />
       </LineSheet>
+      <View style={[StyleSheet.absoluteFill, ownLayer]}>
+        {/* The ground is on the sheet below, which is painted only once. */}
+        <LineSheet view={view} hasTiles>
+          <AnimatedPath d={path} strokeDasharray={[length, length + STRIDE]} animatedProps={bodyCasing} {...CASING} />
+          <AnimatedPath d={path} strokeDasharray={[length, length + STRIDE]} animatedProps={body} {...FILL} />
+        </LineSheet>
+      </View>
       <Animated.View style={[styles.head, ownLayer, headPlace]}>
         <Svg width={HEAD_SIZE} height={HEAD_SIZE} viewBox={`${-HEAD_REACH} ${-HEAD_REACH} ${HEAD_SIZE} ${HEAD_SIZE}`}>
+          <AnimatedPath animatedProps={headCasing} {...CASING} strokeLinecap="butt" />
           <AnimatedPath animatedProps={head} {...FILL} />
+          <AnimatedPath animatedProps={glow} {...FILL} stroke={palette.lime} />
         </Svg>
       </Animated.View>
     </>

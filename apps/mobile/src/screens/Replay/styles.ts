@@ -1,6 +1,6 @@
 import { StyleSheet, type ViewStyle } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
-import { fonts, palette, radius, SCRIM, shadow, space, TOUCH_TARGET } from '../../styles/theme';
+import { fonts, palette, radius, shadow, space, TOUCH_TARGET } from '../../styles/theme';
 
 export const THUMB = 18;
 export const PROFILE_HEIGHT = 56;
@@ -26,7 +26,6 @@ const centred: ViewStyle = { alignItems: 'center', justifyContent: 'center' };
 
 export const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.navy },
-  head: {},
   wideHead: { flexDirection: 'row', alignItems: 'center' },
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
   figures: { flexDirection: 'row', paddingVertical: space.sm },
@@ -55,6 +54,7 @@ export const styles = StyleSheet.create({
   noLine: { flex: 1, justifyContent: 'flex-end', padding: space.md },
   dotHalo: { ...disc(36), ...centred, backgroundColor: 'rgba(213, 218, 40, 0.45)' },
   dot: {
+    ...centred,
     width: 20,
     height: 20,
     borderRadius: 10,
@@ -62,18 +62,17 @@ export const styles = StyleSheet.create({
     borderColor: palette.white,
     backgroundColor: palette.navy,
   },
-  skip: { position: 'absolute', left: space.sm, top: space.sm },
+  dotCore: { width: 8, height: 8, borderRadius: 4, backgroundColor: palette.lime },
 
-  foot: {},
-  profile: { height: PROFILE_HEIGHT + 18 },
+  profile: { height: PROFILE_HEIGHT + 18, marginTop: space.sm, marginHorizontal: space.xl },
   profileWindow: {
     ...StyleSheet.absoluteFillObject,
     height: PROFILE_HEIGHT,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  profileAhead: { ...StyleSheet.absoluteFillObject, backgroundColor: palette.white, opacity: 0.6 },
-  profileDot: { ...disc(14), borderWidth: 2, borderColor: palette.white, backgroundColor: palette.navy },
+  profileAhead: { ...StyleSheet.absoluteFillObject, backgroundColor: palette.navy, opacity: 0.6 },
+  profileDot: { ...disc(14), borderWidth: 2, borderColor: palette.white, backgroundColor: palette.lime },
   controls: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.sm },
   playButton: { backgroundColor: palette.lime },
   scrubber: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center' },
@@ -89,7 +88,12 @@ export const styles = StyleSheet.create({
   played: { position: 'absolute', height: 4, backgroundColor: palette.lime },
   thumb: { ...disc(THUMB), left: 0, top: (TOUCH_TARGET - THUMB) / 2, backgroundColor: palette.white },
 
-  endScrim: { ...StyleSheet.absoluteFillObject, ...centred, padding: space.lg, backgroundColor: SCRIM },
+  endScrim: {
+    ...StyleSheet.absoluteFillObject,
+    ...centred,
+    padding: space.lg,
+    backgroundColor: `${palette.mapGround}8c`,
+  },
   endCard: {
     width: '100%',
     maxWidth: 380,
@@ -97,19 +101,17 @@ export const styles = StyleSheet.create({
     gap: space.md,
     padding: space.xl,
     borderRadius: radius.popup,
-    backgroundColor: palette.white,
+    backgroundColor: palette.navy,
     boxShadow: shadow.raised,
   },
-  endTitles: { alignItems: 'center' },
-  thanks: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    gap: space.xs,
-    marginTop: space.md,
-    paddingTop: space.md,
-    borderTopWidth: 1,
-    borderTopColor: palette.grey200,
-  },
+  wideEndCard: { maxWidth: 640 },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'center' },
+  endTitles: { flexShrink: 1, alignItems: 'center' },
+  thanks: { alignItems: 'center', gap: space.sm, borderColor: palette.navySoft },
+  thanksBelow: { marginTop: space.md, paddingTop: space.md, borderTopWidth: 1 },
+  thanksBeside: { width: '60%', marginLeft: space.xl, paddingLeft: space.xl, borderLeftWidth: 1 },
+  names: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xs },
+  name: { paddingHorizontal: 10, paddingVertical: 2, borderRadius: radius.card, backgroundColor: palette.navySoft },
 
   viewer: { flex: 1, backgroundColor: palette.navyDeep },
   viewerBar: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },

@@ -1,6 +1,7 @@
 import {
   clamp,
   placePopup,
+  POPUP_DODGE_MS,
   popupMoments,
   toScreen,
   type MapCamera,
@@ -10,14 +11,16 @@ import {
   type ReplayPopup,
 } from '@race-story/core';
 import type { StoryMoment } from '@race-story/core/api';
-import { memo, useMemo } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Animated, {
+  useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
   useReducedMotion,
   type DerivedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { ownLayer } from '../../../components/map/ownLayer';
 import { PopupCard } from './PopupCard';
 import { styles } from './styles';
@@ -29,7 +32,6 @@ interface Props {
   plan: ReplayPlan;
   popup: ReplayPopup;
   stage: PopupStage;
-  placeMs: number;
   camera: DerivedValue<MapCamera>;
   frame: DerivedValue<ReplayFrame>;
   byId: ReadonlyMap<string, StoryMoment>;
@@ -46,9 +48,19 @@ export const Popup = memo(function Popup(props: Props) {
   const { plan, popup, stage, camera, frame, byId, goneIds, isShown, isMoving } = props;
   const isStill = useReducedMotion();
   const moments = useMemo(() => popupMoments(popup, byId, goneIds), [popup, byId, goneIds]);
-  const { left, top, width, height, columns, scale, anchor, pointer } = placePopup(plan, popup, stage, props.placeMs);
+  const [placeMs, setPlaceMs] = useState(popup.startMs);
+  const { left, top, width, height, columns, scale, dodges, anchor, pointer } = useMemo(
+    () => placePopup(plan, popup, stage, placeMs),
+    [plan, popup, stage, placeMs],
+  );
 
   const { x, y, startMs, endMs } = popup;
+  useAnimatedReaction(
+    () => (dodges && isShown ? Math.floor(frame.value.ms / POPUP_DODGE_MS) * POPUP_DODGE_MS : null),
+    (now, before) => {
+      if (now !== null && now !== before) scheduleOnRN(setPlaceMs, now);
+    },
+  );
   const { viewport } = stage;
   const { x: anchorX, y: anchorY } = anchor;
   // Paused or scrubbed, a popup is whole for all of its time.

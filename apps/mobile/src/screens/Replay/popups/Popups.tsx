@@ -22,7 +22,7 @@ interface Props {
  * picture that is gone is found out before its turn.
  */
 export function Popups({ view, insets, plan, moments, frame, isPlaying, isScrubbing, onOpenMoment }: Props) {
-  const { from, to, soonTo, placeMs } = usePopupWindow(plan, frame);
+  const { from, to, soonTo } = usePopupWindow(plan, frame);
   // Deferred, so that React prepares a coming popup in the gaps between frames. A scrub loads nothing that it passes.
   const preparedTo = Math.min(useDeferredValue(isScrubbing ? 0 : soonTo), soonTo);
   const byId = useMemo(() => new Map(moments.map((moment) => [moment.id, moment])), [moments]);
@@ -41,7 +41,6 @@ export function Popups({ view, insets, plan, moments, frame, isPlaying, isScrubb
         plan={plan}
         popup={popup}
         stage={stage}
-        placeMs={isShown ? Math.max(placeMs, popup.startMs) : popup.startMs}
         camera={view.camera}
         byId={byId}
         goneIds={goneIds}

@@ -1,4 +1,4 @@
-import { popupPictureUrl } from '@race-story/core';
+import { cheerType, popupPictureUrl } from '@race-story/core';
 import type { StoryMoment } from '@race-story/core/api';
 import { Image } from 'expo-image';
 import { memo } from 'react';
@@ -19,16 +19,14 @@ interface Props {
   onGone: (id: string) => void;
 }
 
-function Cheer({ moment, height, scale, isSigned }: Props) {
-  const fontSize = (isSigned ? 13 : 15) * scale;
-  const lineHeight = Math.round(fontSize * 1.4);
-  const lines = Math.floor((height - 8) / lineHeight) - (isSigned ? 1 : 0);
+function Cheer({ moment, width, height, scale, isSigned }: Props) {
+  const { fontSize, lineHeight, lines } = cheerType(moment.text ?? '', { width, height }, scale, isSigned);
   return (
     <View style={styles.cheer}>
       <Text
         allowFontScaling={false}
-        numberOfLines={Math.max(lines, 1)}
-        style={[styles.cheerText, { fontSize, lineHeight }]}
+        numberOfLines={lines}
+        style={[styles.cheerText, { fontSize, lineHeight }, !isSigned && styles.alone]}
       >
         {moment.text}
       </Text>
@@ -36,7 +34,7 @@ function Cheer({ moment, height, scale, isSigned }: Props) {
         <Text
           allowFontScaling={false}
           numberOfLines={1}
-          style={[styles.cheerName, { fontSize: 12 * scale, lineHeight }]}
+          style={[styles.cheerName, { fontSize: 12 * scale, lineHeight: 18 * scale }]}
         >
           {moment.nickname}
         </Text>

@@ -31,8 +31,9 @@ export const styles = StyleSheet.create({
   },
   captionName: { flex: 1, fontFamily: fonts.semibold, color: palette.navy },
   captionPlace: { fontFamily: fonts.regular, color: palette.grey600 },
-  cheer: { flex: 1, justifyContent: 'center', paddingHorizontal: space.md, backgroundColor: palette.limeTint },
+  cheer: { flex: 1, justifyContent: 'center', paddingHorizontal: 10, backgroundColor: palette.limeTint },
   cheerText: { fontFamily: fonts.semibold, color: palette.navy },
+  alone: { textAlign: 'center' },
   cheerName: { fontFamily: fonts.regular, color: palette.grey700 },
   clip: { ...StyleSheet.absoluteFillObject, backgroundColor: 'transparent', pointerEvents: 'none' },
   clipBadge: {
