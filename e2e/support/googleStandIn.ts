@@ -3,7 +3,8 @@ function standIn(behaviour: string, callback: string) {
   class StandInMap {
     constructor(container, options) {
       const links = ['Google', 'Terms'].map(
-        (name, index) => `<a href="#${name}" style="position:fixed;bottom:0;line-height:26px;${index ? 'right' : 'left'}:5px">${name}</a>`,
+        (name, index) =>
+          `<a href="#${name}" style="position:fixed;bottom:0;line-height:26px;${index ? 'right' : 'left'}:5px">${name}</a>`,
       );
       container.innerHTML = links.join('');
       this.moveCamera(options);

@@ -1,4 +1,4 @@
-import { backdropMessage, readBackdropStatus, type BackdropStatus } from '@race-story/core';
+import { backdropMessage, readBackdropStatus } from '@race-story/core';
 import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
 import type { CameraRig } from './CameraRig';
 
@@ -12,7 +12,7 @@ interface BackdropFrameProps {
 /** Google's tiles, in a frame that is told the camera and nothing else. It is invisible until they have arrived. */
 export function Backdrop({ mapUrl, rig, shown, onShownChange }: BackdropFrameProps) {
   const frame = useRef<HTMLIFrameElement>(null);
-  const [status, setStatus] = useState<BackdropStatus | null>(null);
+  const [wordsHeard, setWordsHeard] = useState(0);
   const { origin } = new URL(mapUrl);
 
   useLayoutEffect(() => {
@@ -20,7 +20,8 @@ export function Backdrop({ mapUrl, rig, shown, onShownChange }: BackdropFramePro
       if (event.source !== frame.current?.contentWindow || event.origin !== origin) return;
       const said = readBackdropStatus(event.data);
       if (!said) return;
-      setStatus(said);
+      // A frame that has loaded again says the same word, and needs the camera again.
+      setWordsHeard((count) => count + 1);
       onShownChange(said === 'ready');
     }
     addEventListener('message', receive);
@@ -28,9 +29,9 @@ export function Backdrop({ mapUrl, rig, shown, onShownChange }: BackdropFramePro
   }, [origin, onShownChange]);
 
   useEffect(() => {
-    if (!status) return;
+    if (wordsHeard === 0) return;
     return rig.watch(() => frame.current?.contentWindow?.postMessage(backdropMessage(rig.camera), origin));
-  }, [status, rig, origin]);
+  }, [wordsHeard, rig, origin]);
 
   return (
     <iframe

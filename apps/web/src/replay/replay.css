@@ -15,10 +15,6 @@
   text-align: start;
 }
 
-html:has(.replay[open]) {
-  overflow: hidden;
-}
-
 .replay-screen {
   display: flex;
   flex-direction: column;

@@ -17,7 +17,7 @@ export function scrubHandlers(playback: Playback, timeAt: (fraction: number) => 
       follow(event);
     },
     onPointerMove(event: Press) {
-      if (playback.held && event.currentTarget.hasPointerCapture(event.pointerId)) follow(event);
+      if (playback.held) follow(event);
     },
     onPointerUp: release,
     onPointerCancel: release,

@@ -2,22 +2,21 @@ import { render, type VNode } from 'preact';
 import { pageRoot } from '../shared/pageProps';
 
 /**
- * Shows something that covers the whole page, which sleeps meanwhile. Awake, a timeline of hundreds of moments would
- * have each of them checked for visibility on every frame.
+ * Shows something that covers the whole page, which is taken out meanwhile. Even when hidden, a timeline of hundreds
+ * of moments has each of them checked for visibility on every frame.
  */
 export function showOverPage(content: (close: () => void) => VNode): void {
   const page = pageRoot();
   const opener = document.activeElement;
+  const top = scrollY;
   const host = document.createElement('div');
-  // Keeping its height keeps its scroll position.
-  page.style.height = `${page.offsetHeight}px`;
-  page.style.contentVisibility = 'hidden';
 
   function close() {
     render(null, host);
-    host.remove();
-    page.style.height = page.style.contentVisibility = '';
+    host.replaceWith(page);
+    scrollTo({ top, behavior: 'instant' });
     if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
   }
-  render(content(close), document.body.appendChild(host));
+  page.replaceWith(host);
+  render(content(close), host);
 }

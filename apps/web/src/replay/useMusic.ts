@@ -1,5 +1,5 @@
 import { musicPositionMs, musicVolumeAt } from '@race-story/core';
-import { useEffect, useState } from 'preact/hooks';
+import { useLayoutEffect, useState } from 'preact/hooks';
 import type { Playback } from './Playback';
 
 /** Seeking is audible, so the music is left alone when it is this close to where it should be. */
@@ -10,7 +10,7 @@ export function useMusic(audio: HTMLAudioElement | null, durationSec: number, pl
   const [muted, setMuted] = useState(false);
   const [failed, setFailed] = useState(Boolean(audio?.error));
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!audio) return;
     audio.onerror = () => setFailed(true);
     let jumps = -1;
