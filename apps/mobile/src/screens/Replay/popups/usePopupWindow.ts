@@ -1,6 +1,6 @@
 import { preloadWindow, type ReplayFrame, type ReplayPlan } from '@race-story/core';
 import { useState } from 'react';
-import { useAnimatedReaction, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 /** In a crowd, a popup would be prepared on the very frame that shows another. This puts it between two of those. */
