@@ -1,6 +1,7 @@
+import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 
 const ENCODERS = {
   br: (body: Buffer) => promisify(zlib.brotliCompress)(body, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 5 } }),
@@ -32,4 +33,15 @@ export async function sendCompressed(reply: FastifyReply, body: CompressedBody):
 /** For replies that grow with a race, such as its route or its list of moments. */
 export function sendLargeJson(reply: FastifyReply, value: unknown): Promise<never> {
   return sendCompressed(reply.type('application/json'), compress(JSON.stringify(value)));
+}
+
+/** A `preParsing` hook that takes `Content-Encoding: gzip`. The route's body limit counts the unpacked bytes. */
+export async function acceptGzip(request: FastifyRequest, reply: FastifyReply, body: Readable): Promise<Readable> {
+  if (request.headers['content-encoding'] !== 'gzip') return body;
+  const unpacked = Object.assign(zlib.createGunzip(), { receivedEncodedLength: 0 });
+  // Fastify stops listening once it has refused a body, and an error with no listener would end the process.
+  unpacked.on('error', () => body.resume());
+  reply.raw.once('close', () => unpacked.destroy(new Error('The reply has ended')));
+  body.on('data', (chunk: Buffer) => (unpacked.receivedEncodedLength += chunk.length));
+  return body.pipe(unpacked);
 }

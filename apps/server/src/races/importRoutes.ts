@@ -1,5 +1,6 @@
 import { GPX_MAX_BYTES } from '@race-story/core';
 import { idParamsSchema, idSchema, raceSchema, routeUploadSchema } from '@race-story/core/api';
+import { acceptGzip } from '../http/compression';
 import { originOf } from '../http/origin';
 import { BY_OWNER, exceptBody, type Routes } from '../http/types';
 import { requireOwnRace } from './access';
@@ -20,12 +21,13 @@ export const importRoutes: Routes = async (app, { ctx }) => {
       bodyLimit: GPX_MAX_BYTES,
       schema: {
         summary: 'Import or replace the route',
-        description: `Send the points as JSON, or a GPX file of up to 50 MB as ${GPX_TYPE}.`,
+        description: `Send the points as JSON, or a GPX file of up to 50 MB as ${GPX_TYPE}. Either may be gzipped.`,
         security: BY_OWNER,
         params: idParamsSchema,
         body: routeUploadSchema,
         response: { 200: raceSchema },
       },
+      preParsing: acceptGzip,
       validatorCompiler: exceptBody,
       config: { tooLarge: 'This file is over 50 MB. Export just the one race from your watch or Strava.' },
       // A stranger is turned away before the body is read.

@@ -1,5 +1,6 @@
 import type { NewRace, OwnerRoute, Race, RaceChanges, RouteUpload } from '@race-story/core/api';
 import { path, request, upload } from './client';
+import { gzipJson } from './gzipJson';
 
 /** `publish` also makes a new share link after `revoke`; `invite` replaces the invite link. */
 export type LinkAction = 'publish' | 'revoke' | 'invite';
@@ -14,6 +15,14 @@ export const racesApi = {
   changeLink: (id: string, action: LinkAction) =>
     request<Race>({ method: 'POST', url: path`/races/${id}/${action}`, data: {} }),
   route: (id: string) => request<OwnerRoute>({ url: path`/races/${id}/route` }),
-  putRoute: (id: string, route: RouteUpload, onProgress: (percent: number) => void) =>
-    upload<Race>({ method: 'PUT', url: path`/races/${id}/route`, data: route }, onProgress),
+  putRoute: async (id: string, route: RouteUpload, onProgress: (percent: number) => void) =>
+    upload<Race>(
+      {
+        method: 'PUT',
+        url: path`/races/${id}/route`,
+        headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+        data: await gzipJson(route),
+      },
+      onProgress,
+    ),
 };
