@@ -46,6 +46,7 @@ describe('a file saved another way reads as the clean one does', () => {
     ['with decimal commas', clean.replace(/(lat="|lon="|<ele>)(-?\d+)\./g, '$1$2,')],
     ['with a point in a comment', clean.replace('<trkseg>', '<trkseg><!-- <trkpt lat="1" lon="1"/> -->')],
     ['with waypoints', clean.replace('<trk>', '<wpt lat="1" lon="1"><name>w</name><ele>4</ele></wpt><trk>')],
+    ['with 0, 0 where the watch had no fix', clean.replaceAll('<trkpt ', '<trkpt lat="0.0" lon="0.0"/><trkpt ')],
     ['with padding after it', `${clean}<!-- end -->${'\0'.repeat(9000)}`],
     [
       'with points that have no usable coordinates',

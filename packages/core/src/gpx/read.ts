@@ -2,6 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import { GPX_MAX_BYTES, ROUTE_MAX_POINTS } from '../plan/limits';
 import { coversDistance } from '../route/measure';
+import type { RecordedPoint } from '../route/types';
 import { GpxError } from './errors';
 import { identifyBinary, identifyText } from './identify';
 import { scanGpx, type GpxContents } from './scan';
@@ -9,6 +10,7 @@ import type { GpxRecording } from './types';
 
 /** A name is a line of text, and this is far more than any race's. */
 const NAME_LENGTH_MAX = 1000;
+const NEAREST_LAND_DEGREES = 5;
 
 /** Refuses a file by its size, for callers that know it before they read the file. */
 export function checkGpxSize(byteLength: number): void {
@@ -32,6 +34,12 @@ function scan(xml: string): GpxContents {
   }
 }
 
+/** A watch with no fix may write 0, 0. That spot is open sea, so it counts only on a track that is there anyway. */
+function withoutLostFixes(points: RecordedPoint[]): RecordedPoint[] {
+  const isElsewhere = points.some(({ lat, lon }) => Math.hypot(lat, lon) > NEAREST_LAND_DEGREES);
+  return isElsewhere ? points.filter(({ lat, lon }) => lat !== 0 || lon !== 0) : points;
+}
+
 function whyNoRoute({ points, sections }: GpxContents): GpxError {
   if (points.length === 0 && sections.has('rte')) return new GpxError('planned_route');
   return new GpxError(points.length === 0 && sections.has('wpt') ? 'waypoints' : 'no_route');
@@ -49,7 +57,8 @@ export function readGpx(bytes: Uint8Array): GpxRecording {
   checkPointCount(xml);
 
   const contents = scan(xml);
-  if (!coversDistance(contents.points)) throw whyNoRoute(contents);
+  const points = withoutLostFixes(contents.points);
+  if (!coversDistance(points)) throw whyNoRoute(contents);
   const name = (contents.trackName || contents.fileName).slice(0, NAME_LENGTH_MAX).replace(/\s+/g, ' ').trim();
-  return { name: name || null, points: contents.points };
+  return { name: name || null, points };
 }
