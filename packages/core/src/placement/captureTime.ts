@@ -3,7 +3,7 @@ import type { MeasuredRoute } from '../route/types';
 import type { CaptureClock } from './types';
 import { wallClockToMs } from './wallClock';
 
-function readClock(clock: CaptureClock, timeZone: string, route: MeasuredRoute | null): number {
+function instantOf(clock: CaptureClock, timeZone: string, route: MeasuredRoute | null): number {
   if (clock.kind === 'instant') return Date.parse(clock.value);
   const asLocal = wallClockToMs(clock.value, timeZone);
   if (clock.kind === 'wall') return asLocal;
@@ -18,6 +18,6 @@ export function resolveCaptureMs(
   timeZone: string,
   route: MeasuredRoute | null,
 ): number | null {
-  const ms = clock ? readClock(clock, timeZone, route) : NaN;
+  const ms = clock ? instantOf(clock, timeZone, route) : NaN;
   return isBelievableTime(ms) ? ms : null;
 }

@@ -1,4 +1,4 @@
-import type { CaptureClock } from '@race-story/core';
+import type { CaptureClock } from './types';
 
 const STAMP = /^(\d{4})[:-](\d\d)[:-](\d\d)[T ](\d\d:\d\d:\d\d)(?:\.\d+)?(.*)$/;
 const OFFSET = /^([+-](?:0\d|1[0-4])):?([0-5]\d)$/;

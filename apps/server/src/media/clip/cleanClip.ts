@@ -1,7 +1,6 @@
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { CLIP_GRACE_SECONDS, CLIP_MAX_SECONDS, type CaptureClock } from '@race-story/core';
-import { readClock } from '../clock';
+import { CLIP_GRACE_SECONDS, CLIP_MAX_SECONDS, readClock, type CaptureClock } from '@race-story/core';
 import { allFinished, releaseFile } from '../files';
 import { createLane } from '../lane';
 import { refuse } from '../refusals';

@@ -1,5 +1,4 @@
-import type { CaptureClock } from '@race-story/core';
-import { readClock } from '../clock';
+import { type CaptureClock, readClock } from '@race-story/core';
 
 const TIME_TAGS = [
   'DateTimeOriginal',

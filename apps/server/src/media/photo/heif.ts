@@ -1,9 +1,8 @@
 import { appendFile, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { Worker } from 'node:worker_threads';
 import type { Metadata } from 'sharp';
+import { startWorkerThread } from '../../workerThread';
 import { allFinished } from '../files';
 import { DecodeFailure } from '../refusals';
 import type { MediaJob } from '../types';
@@ -59,7 +58,7 @@ async function displayP3Profile(): Promise<Buffer | undefined> {
 
 function runWorker(task: HeicTask, signal: AbortSignal | undefined): Promise<void> {
   signal?.throwIfAborted();
-  const worker = startWorker(task);
+  const worker = startWorkerThread('heic', import.meta.url, task);
   const stop = () => void worker.terminate();
   const timer = setTimeout(stop, TIME_LIMIT_MS);
   signal?.addEventListener('abort', stop);
@@ -74,12 +73,4 @@ function runWorker(task: HeicTask, signal: AbortSignal | undefined): Promise<voi
       else reject(new DecodeFailure(failure?.message ?? 'The HEIC decoder was stopped'));
     });
   });
-}
-
-function startWorker(workerData: HeicTask): Worker {
-  if (!import.meta.url.endsWith('.ts')) return new Worker(new URL('heic.worker.js', import.meta.url), { workerData });
-  // Run from source, the worker needs a TypeScript loader of its own.
-  const source = JSON.stringify(fileURLToPath(new URL('heic.worker.ts', import.meta.url)));
-  const loader = `const load = require('node:module').createRequire(${source}); load('tsx/cjs'); load(${source});`;
-  return new Worker(loader, { eval: true, workerData });
 }

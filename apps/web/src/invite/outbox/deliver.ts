@@ -32,7 +32,7 @@ async function shrink(photo: File, attempt: Attempt): Promise<Blob | null> {
 /** A reader that will not load is no reason to hold the photo back: the full file brings its capture time too. */
 function findCaptureTime(photo: File): Promise<string | undefined> {
   return loadCaptureTime().then(
-    async ({ readCaptureTime }) => (await readCaptureTime(photo)) ?? undefined,
+    ({ readCaptureTime }) => readCaptureTime(photo),
     () => undefined,
   );
 }
