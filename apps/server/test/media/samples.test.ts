@@ -1,8 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { chromium } from '@playwright/test';
 import decodeHeic from 'heic-decode';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { LAUNCH_OPTIONS } from '../../../../e2e/support/chromium';
 import { findSamples } from '../../../../test/samples';
 import { findByteLeaks, findLeaks, findTagLeaks } from './support/leaks';
 import { ffprobe, firstFrame, meanDifference } from './support/pictures';
@@ -119,6 +122,23 @@ describe.skipIf(!folder)('real photos and clips', () => {
     const expected = await layout(firstFrame(original(sample.name)));
     expect(meanDifference(await layout(firstFrame(display.path)), expected)).toBeLessThan(14);
     expect(meanDifference(await layout(thumb.path), expected)).toBeLessThan(14);
+  });
+
+  it('every display clip plays in Chromium', async ({ onTestFinished }) => {
+    const browser = await chromium.launch(LAUNCH_OPTIONS);
+    onTestFinished(() => browser.close());
+    const page = await browser.newPage();
+    await page.goto(pathToFileURL(bench.save('<video muted loop></video>', 'player.html')).href);
+    for (const { name, uprightWidth, uprightHeight } of samples.filter(({ kind }) => kind === 'clip')) {
+      const { width, height } = await page.locator('video').evaluate(async (video, source) => {
+        video.src = source;
+        await video.play();
+        await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+        return { width: video.videoWidth, height: video.videoHeight };
+      }, pathToFileURL(cleaned[name].display.path).href);
+      expect(width, name).toBeGreaterThan(0);
+      expect(width / height, name).toBeCloseTo(uprightWidth / uprightHeight, 1);
+    }
   });
 
   it('an HDR colour chart is not washed out', async () => {
