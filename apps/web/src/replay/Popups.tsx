@@ -30,6 +30,8 @@ export interface PopupContents {
 
 /** The length of the fade in `.replay-leaving`. */
 const LEAVE_MS = 180;
+/** A video element takes as long to make as a whole popup, so the two get a frame each. */
+const CLIP_DELAY_MS = 200;
 
 function Popup({
   popup,
@@ -57,7 +59,12 @@ function Popup({
     width: width / columns - 6,
     height: (height - POPUP_CAPTION_HEIGHT * scale) / Math.ceil(moments.length / columns),
   };
-  const clip = prefersReducedMotion() ? undefined : playingClip(moments);
+  const hasClip = playingClip(moments) !== undefined;
+  const hasSettled = useWatched(
+    playback,
+    () => hasClip && !playback.held && playback.frame.ms > popup.startMs + CLIP_DELAY_MS,
+  );
+  const clip = hasSettled && !prefersReducedMotion() ? playingClip(moments) : undefined;
 
   return (
     <div class={`replay-popup${entering ? ' replay-entering' : ''}${leaving ? ' replay-leaving' : ''}`}>

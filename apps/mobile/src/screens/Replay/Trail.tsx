@@ -33,6 +33,7 @@ const STEP = 3;
 const AHEAD = '#9dc0fa';
 const CASING = { stroke: palette.routeCasing, strokeWidth: routeStroke.casing, ...ROUND_LINE };
 const HEAD_REACH = STRIDE + GLOW + routeStroke.casing;
+const HEAD_VERTICES = 48;
 const HEAD_SIZE = 2 * HEAD_REACH;
 const FILL = { stroke: palette.routeBlue, strokeWidth: routeStroke.line, ...ROUND_LINE };
 
@@ -42,7 +43,9 @@ function headPath({ x, y }: ProjectedLine, origin: number, from: number, to: num
   const originX = valueAtPosition(x, origin);
   const originY = valueAtPosition(y, origin);
   let path = '';
-  for (let next = Math.floor(from); next < to + 1; next++) {
+  // Where vertices are dense some are left out, so a frame costs the same on any route.
+  const skip = Math.max(Math.ceil((to - from) / HEAD_VERTICES), 1);
+  for (let next = Math.floor(from); next < to + skip; next += skip) {
     const position = clamp(next, from, to);
     const across = Math.round((valueAtPosition(x, position) - originX) * pixels * 10) / 10;
     const down = Math.round((valueAtPosition(y, position) - originY) * pixels * 10) / 10;
