@@ -120,6 +120,18 @@ test('the story tells the day in order, in the race’s time zone, and calls nob
   await expect(page.getByText('Race Story')).toHaveCount(0);
 });
 
+test('a long story leaves nothing out, and its tabs still reach the cheers', async ({ page, server, owner }) => {
+  const race = await owner.publishedRace();
+  const guest = server.guestOf(race);
+  const texts = Array.from({ length: 70 }, (_, index) => `Cheer ${index}`);
+  for (const [index, text] of texts.entries()) await owner.approve(await guest.cheer(text, writtenAt(index * 0.7)));
+
+  await page.goto(race.shareUrl);
+  await expect(page.locator('blockquote')).toHaveText([...texts, ...texts]);
+  await page.getByRole('link', { name: 'Cheers' }).click();
+  await expect(page.getByRole('heading', { name: 'Cheers' })).toBeInViewport();
+});
+
 test('markup and long words stay text, and fit the screen at 200% text', async ({ page, server, owner }) => {
   const name = `</title><b>${'W'.repeat(69)}`;
   const cheer = '</script><img src=x onerror="document.title=1"> مبروك 👨‍👩‍👧';

@@ -1,7 +1,11 @@
 import type { StoryMoment } from '@race-story/core/api';
 import { placeLabel } from '../../shared/momentLabels';
+import { inBatches } from '../inBatches';
 import { Cheer } from './MomentCard';
 import { Section } from './Section';
+
+/** It fills its last row in one to five columns, so batches join without a gap. */
+const CHEERS_PER_BATCH = 60;
 
 export function CheersWall({ moments }: { moments: StoryMoment[] }) {
   const cheers = moments.filter((moment) => moment.kind === 'cheer');
@@ -14,11 +18,13 @@ export function CheersWall({ moments }: { moments: StoryMoment[] }) {
   }
   return (
     <Section id="cheers" title="Cheers" note="From the people who came">
-      <div class="wall">
-        {cheers.map((cheer) => (
-          <Cheer key={cheer.id} moment={cheer} detail={placeLabel(cheer)} />
-        ))}
-      </div>
+      {inBatches(cheers, CHEERS_PER_BATCH).map((batch, index) => (
+        <div key={index} class="wall">
+          {batch.map((cheer) => (
+            <Cheer key={cheer.id} moment={cheer} detail={placeLabel(cheer)} />
+          ))}
+        </div>
+      ))}
     </Section>
   );
 }

@@ -3,11 +3,13 @@ import type { Story } from '@race-story/core/api';
 import { Icon } from '../../shared/Icon';
 import { ICON_CHECK, ICON_FLAG, ICON_PLAY } from '../../shared/icons';
 import { placeLabel } from '../../shared/momentLabels';
+import { inBatches } from '../inBatches';
 import { timelineOf, type Gathering, type Milestone } from '../timeline';
 import { clockLabel, joinParts, paceLabel, tallyMoments } from '../wording';
 import { MomentCard } from './MomentCard';
 import { Section } from './Section';
 
+const STOPS_PER_BATCH = 30;
 const MILESTONES = {
   start: { title: 'Start', icon: ICON_PLAY },
   halfway: { title: 'Halfway', icon: ICON_CHECK },
@@ -54,15 +56,19 @@ function MomentStop({ stop: { moments, sample }, race }: { stop: Gathering; race
 export function Timeline({ story, line }: { story: Story; line: RouteLine }) {
   return (
     <Section id="timeline" title="The day" note={tallyMoments(story.moments)}>
-      <ol class="timeline">
-        {timelineOf(story, line).map((stop, index) =>
-          stop.kind === 'moments' ? (
-            <MomentStop key={index} stop={stop} race={story.race} />
-          ) : (
-            <MilestoneStop key={index} stop={stop} race={story.race} />
-          ),
-        )}
-      </ol>
+      <div class="timeline">
+        {inBatches(timelineOf(story, line), STOPS_PER_BATCH).map((stops, batch) => (
+          <ol key={batch} start={batch * STOPS_PER_BATCH + 1}>
+            {stops.map((stop, index) =>
+              stop.kind === 'moments' ? (
+                <MomentStop key={index} stop={stop} race={story.race} />
+              ) : (
+                <MilestoneStop key={index} stop={stop} race={story.race} />
+              ),
+            )}
+          </ol>
+        ))}
+      </div>
     </Section>
   );
 }

@@ -105,6 +105,12 @@
   gap: var(--space-md);
 }
 
+.wall:not(:last-child) {
+  margin-bottom: var(--space-md);
+  content-visibility: auto;
+  contain-intrinsic-height: auto 8000px;
+}
+
 .wall .cheer {
   display: flex;
   flex-direction: column;

@@ -2,8 +2,16 @@
 .timeline {
   --rail: 30px;
   margin: 0 calc(-1 * var(--space-lg));
+}
+
+.timeline ol {
   padding: 0;
   list-style: none;
+}
+
+.timeline ol:not(:last-child) {
+  content-visibility: auto;
+  contain-intrinsic-height: auto 8000px;
 }
 
 .stop {
@@ -18,11 +26,11 @@
   contain-intrinsic-height: auto 310px;
 }
 
-.stop:first-child {
+ol:first-child > .stop:first-child {
   background-position-y: var(--space-lg);
 }
 
-.stop:last-child {
+ol:last-child > .stop:last-child {
   background-size: 2px var(--space-lg);
 }
 
