@@ -92,6 +92,14 @@ test('a photo that the browser cannot decode is sent as it is', async ({ page, g
   expect(await owner.moments(race)).toMatchObject([{ media: { fullSize: true, width: 2000 } }]);
 });
 
+test('pressing Send after a photo explains that the photo has gone already', async ({ page, guest, race, folder }) => {
+  await guest.open(race.inviteUrl);
+  await guest.files.setInputFiles(await writeCameraPhoto(folder, { width: 400, height: 300 }));
+  await guest.send.click();
+  await expect(page.getByText('Photos and clips go as soon as you choose them')).toBeVisible();
+  await guest.expectAllSent(1);
+});
+
 test('photos chosen before a name wait for it, even across a reload', async ({ page, guest, owner, race }) => {
   await page.goto(race.inviteUrl);
   await guest.files.setInputFiles([await jpeg('one.jpg', 1), await jpeg('two.jpg', 2)]);

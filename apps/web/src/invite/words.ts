@@ -12,6 +12,7 @@ export const words = {
   nameMissing: 'Add your name so the runner knows who this is from',
   nameTooLong: `Keep your name to ${NICKNAME_MAX} characters`,
   cheerMissing: 'Write a few words first, or tap one of the ideas',
+  cheerMissingAfterFiles: 'Photos and clips go as soon as you choose them. For a cheer too, write a few words here.',
   cheerTooLong: `Keep your cheer to ${CHEER_MAX} characters`,
   notMedia: 'That isn’t a photo or a clip. Choose one from your camera or library.',
   emptyFile: 'That file is empty. Try choosing it again.',

@@ -24,13 +24,16 @@ function findNameProblem(name: string): FieldProblem | null {
   return countCharacters(name) > NICKNAME_MAX ? { field: 'name', message: words.nameTooLong } : null;
 }
 
-function findCheerProblem(cheer: string): FieldProblem | null {
-  if (!cheer) return { field: 'cheer', message: words.cheerMissing };
+/** A guest who has chosen a photo may press Send for it, and must not be left thinking that it needs words. */
+function findCheerProblem(cheer: string, hasChosenFiles: boolean): FieldProblem | null {
+  if (!cheer) return { field: 'cheer', message: hasChosenFiles ? words.cheerMissingAfterFiles : words.cheerMissing };
   return countCharacters(cheer) > CHEER_MAX ? { field: 'cheer', message: words.cheerTooLong } : null;
 }
 
 /** The invite page's form: it turns what the guest types and chooses into parcels for the outbox. */
 export class Composer extends Store<ComposerState> {
+  private hasChosenFiles = false;
+
   /** `typed` is what was in the fields before the script arrived. */
   constructor(
     private readonly uploads: GuestUploads,
@@ -77,7 +80,7 @@ export class Composer extends Store<ComposerState> {
     const nickname = this.confirmName();
     if (!nickname) return;
     const text = this.state.cheer.trim();
-    const problem = findCheerProblem(text);
+    const problem = findCheerProblem(text, this.hasChosenFiles);
     if (problem) return this.update({ problem });
     this.uploads.clearNews();
     this.post({ kind: 'cheer', nickname, text });
@@ -86,6 +89,7 @@ export class Composer extends Store<ComposerState> {
 
   async sendFiles(files: File[]): Promise<void> {
     if (files.length === 0) return;
+    this.hasChosenFiles = true;
     this.uploads.clearNews();
     // A guest who is unsure whether a file went chooses it again. That hurries it along and makes no second one.
     const fresh = files.filter((file) => !this.isUnsent(file));
