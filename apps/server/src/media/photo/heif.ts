@@ -19,7 +19,7 @@ export interface HeicTask {
   nextRow: Int32Array;
 }
 
-const WORKERS_PER_PHOTO = Math.min(2, availableParallelism());
+const WORKERS_PER_PHOTO = Math.min(3, availableParallelism());
 const TIME_LIMIT_MS = 180_000;
 
 /** The colour box of a file that gives Display P3 by its code number. */

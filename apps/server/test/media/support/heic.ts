@@ -20,7 +20,8 @@ function encodeTiles(picture: Buffer, side: number, columns: number, rows: numbe
   const folder = temporaryFolder();
   const movie = path.join(folder, 'tiles.mp4');
   const filter = `format=rgb24,pad=${columns * side}:${rows * side},untile=${columns}x${rows},scale=out_range=pc`;
-  const encoder = '-pix_fmt yuvj420p -c:v libx265 -preset ultrafast -x265-params keyint=1:info=0:log-level=none';
+  const encoder =
+    '-pix_fmt yuvj420p -c:v libx265 -preset ultrafast -crf 12 -x265-params keyint=1:info=0:log-level=none';
   ffmpeg(['-i', '-', '-vf', filter, ...encoder.split(' '), '-tag:v', 'hvc1', movie], picture);
   const bytes = fs.readFileSync(movie);
   const { packets } = ffprobe(movie, 'packet=pos,size');
