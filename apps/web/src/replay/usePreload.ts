@@ -28,7 +28,8 @@ export function usePreload(
       for (const [id, picture] of pictures) {
         if (ids.includes(id)) continue;
         picture.onerror = null;
-        picture.removeAttribute('src');
+        // Only to stop a download: Chromium never frees a loaded picture whose address is taken away.
+        if (!picture.complete) picture.removeAttribute('src');
         pictures.delete(id);
       }
       ids.forEach(load);
