@@ -14,7 +14,7 @@ export function useMusic(audio: HTMLAudioElement | null, durationSec: number, pl
     if (!audio) return;
     audio.onerror = () => setFailed(true);
     let jumps = -1;
-    const stopWatching = playback.watch(() => {
+    const unfollowPlayback = playback.watch(() => {
       const volume = musicVolumeAt(playback.plan, playback.frame.ms);
       if (audio.volume !== volume) audio.volume = volume;
       if (!playback.running) return audio.pause();
@@ -25,7 +25,7 @@ export function useMusic(audio: HTMLAudioElement | null, durationSec: number, pl
       if (audio.paused) audio.play().catch(() => undefined);
     });
     return () => {
-      stopWatching();
+      unfollowPlayback();
       audio.onerror = null;
       // Loading nothing stops both the sound and the download.
       audio.removeAttribute('src');

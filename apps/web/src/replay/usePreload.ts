@@ -35,14 +35,14 @@ export function usePreload(
       ids.forEach(load);
     }
 
-    const stopWatching = playback.watch(() => {
+    const unfollowPlayback = playback.watch(() => {
       const wanted = preloadWindow(playback.plan, playback.frame.ms);
       if (playback.held || (wanted.from === loaded.from && wanted.to === loaded.to)) return;
       loaded = wanted;
       keepOnly(playback.plan.popups.slice(wanted.from, wanted.to).flatMap((popup) => popup.momentIds));
     });
     return () => {
-      stopWatching();
+      unfollowPlayback();
       keepOnly([]);
     };
   }, [playback, momentsById, onGone]);
