@@ -12,11 +12,12 @@ export function usePreload(
   useEffect(() => {
     const pictures = new Map<string, HTMLImageElement>();
     let loaded = { from: 0, to: 0 };
+    let waiting: string[] = [];
 
     function load(id: string) {
       const moment = momentsById.get(id);
       const url = moment && popupPictureUrl(moment);
-      if (!url || pictures.has(id)) return;
+      if (!url) return;
       const picture = new Image();
       picture.onerror = () => onGone(id);
       picture.src = url;
@@ -32,14 +33,18 @@ export function usePreload(
         if (!picture.complete) picture.removeAttribute('src');
         pictures.delete(id);
       }
-      ids.forEach(load);
+      waiting = ids.filter((id) => !pictures.has(id));
     }
 
     const unfollowPlayback = playback.watch(() => {
       const wanted = preloadWindow(playback.plan, playback.frame.ms);
-      if (playback.held || (wanted.from === loaded.from && wanted.to === loaded.to)) return;
+      if (playback.held) return;
+      const hasMoved = wanted.from !== loaded.from || wanted.to !== loaded.to;
+      if (hasMoved) keepOnly(playback.plan.popups.slice(wanted.from, wanted.to).flatMap((popup) => popup.momentIds));
       loaded = wanted;
-      keepOnly(playback.plan.popups.slice(wanted.from, wanted.to).flatMap((popup) => popup.momentIds));
+      // Starting a request takes a slow phone much of a frame, so in play each gets one of its own.
+      if (!playback.running) waiting.splice(0).forEach(load);
+      else if (!hasMoved) waiting.splice(0, 1).forEach(load);
     });
     return () => {
       unfollowPlayback();
