@@ -4,7 +4,7 @@ import { useMemo, useRef } from 'preact/hooks';
 import { MapFrame } from './MapFrame';
 import { PinButton } from './PinButton';
 import { RouteMarks } from './RouteMarks';
-import { useCameraRig } from './useCameraRig';
+import { mapPadding, useCameraRig } from './useCameraRig';
 import { useSize } from './useSize';
 import { useWatched } from './watch';
 
@@ -31,7 +31,7 @@ export function CourseMap({ line, mapUrl, moments, onOpenMoment }: CourseMapProp
   const size = useSize(box);
   const viewport = size ?? SERVER_VIEWPORT;
   const projected = useMemo(() => projectLine(line), [line]);
-  const rig = useCameraRig(projected, viewport, mapUrl !== null);
+  const rig = useCameraRig(projected, viewport, mapPadding(viewport, mapUrl !== null));
   const camera = useWatched(rig, () => rig.drawn);
   const path = useMemo(() => linePath(projected, camera, viewport), [projected, camera, viewport]);
   const pins = useMemo(() => momentPins(line, projected, moments, camera), [line, projected, moments, camera]);

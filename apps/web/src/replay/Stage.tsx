@@ -1,9 +1,9 @@
-import { BACKDROP_CREDIT_HEIGHT, popupSpotsPath, space, type Viewport } from '@race-story/core';
+import { BACKDROP_CREDIT_HEIGHT, popupSpotsPath, space, withPopupShelf, type Viewport } from '@race-story/core';
 import type { ComponentChildren } from 'preact';
 import { useRef } from 'preact/hooks';
 import { MapFrame } from '../map/MapFrame';
 import { RouteMarks } from '../map/RouteMarks';
-import { CONTROLS_HEIGHT, isWideMap, useCameraRig } from '../map/useCameraRig';
+import { CONTROLS_HEIGHT, isWideMap, mapPadding, useCameraRig } from '../map/useCameraRig';
 import { useSize } from '../map/useSize';
 import { useWatched } from '../map/watch';
 import { Dot } from './Dot';
@@ -22,7 +22,8 @@ interface StageProps extends PopupContents, TileActions {
 function Scene({ viewport, mapUrl, children, ...popupProps }: StageProps & { viewport: Viewport }) {
   const { playback } = popupProps;
   const { track, hasLine } = playback.plan;
-  const rig = useCameraRig(track, viewport, mapUrl !== null);
+  const padding = withPopupShelf(playback.plan, viewport, mapPadding(viewport, mapUrl !== null));
+  const rig = useCameraRig(track, viewport, padding);
   const camera = useWatched(rig, () => rig.drawn);
   const insets = {
     top: space.sm,

@@ -2,6 +2,7 @@
 export { cheerType, POPUP_CAPTION_HEIGHT } from './cardSize';
 export * from './contents';
 export * from './frame';
+export * from './framing';
 export * from './music';
 export * from './placement';
 export * from './plan';

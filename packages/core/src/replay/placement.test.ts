@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { crowdAt, momentAt, races, SEEDED, sharedCourse, straightRace } from '../../test/replayInputs';
-import { cheerType, fitCamera, placePopup, planReplay, replayFrameAt, toScreen } from '..';
+import { cheerType, fitCamera, placePopup, planReplay, replayFrameAt, toScreen, withPopupShelf } from '..';
 
 const DOT_RADIUS = 10;
 const insets = { top: 8, right: 8, bottom: 38, left: 8 };
@@ -84,5 +84,30 @@ describe('a popup', () => {
   ])('lays four of kind %s out in %i columns', (kind, columns) => {
     const plan = planReplay({ ...sharedCourse({}), finishSeconds: 3000, moments: crowdAt(4000, 4, kind) });
     expect(placePopup(plan, plan.popups[0], stageFor(plan, VIEWPORTS[3]), 0).columns).toBe(columns);
+  });
+});
+
+describe('the shelf for popups', () => {
+  const padding = { top: 32, right: 32, bottom: 76, left: 32 };
+  const [upright, , sideways] = VIEWPORTS;
+  const loop = sharedCourse({ seed: 4 });
+  const moments = [2000, 5000, 8000].map((metres) => momentAt(metres, undefined, 'photo'));
+
+  it('lets photos show beneath a loop on an upright phone', () => {
+    const plan = planReplay({ ...loop, finishSeconds: 3000, moments });
+    const camera = fitCamera(plan.track, upright, withPopupShelf(plan, upright, padding));
+    const routeFoot = toScreen(camera, upright, 0, Math.max(...plan.track.y)).y;
+    const tops = plan.popups.map(
+      (popup) => placePopup(plan, popup, { camera, viewport: upright, insets }, popup.startMs).top,
+    );
+    expect(tops.map((top) => top > routeFoot)).toEqual([true, true, true]);
+  });
+
+  it.each([
+    ['a race with no moments', { ...loop, finishSeconds: 3000, moments: [] }, upright],
+    ['a phone on its side', { ...loop, finishSeconds: 3000, moments }, sideways],
+    ['a route that needs the height', straightRace([[10_000]], moments), upright],
+  ])('is not made for %s', (_, race, viewport) => {
+    expect(withPopupShelf(planReplay(race), viewport, padding)).toEqual(padding);
   });
 });

@@ -113,7 +113,9 @@ function bestCard(rooms: readonly Box[], { size, anchor, route }: Wish, smallest
       anchor.y - clamp(anchor.y, top, top + height),
     );
     const hidden = route.filter(({ x, y }) => x > left && x < left + width && y > top && y < top + height);
-    const score = (width * height) / (size.width * size.height) - away / 1000 - hidden.length / route.length / 2;
+    // Hiding the route costs a card at most half its worth, so a much smaller one never wins by hiding nothing.
+    const worth = Math.max(1 - (2 * hidden.length) / route.length, 0.5);
+    const score = (worth * width * height) / (size.width * size.height) - away / 1000;
     if (score <= bestScore) continue;
     best = { left, top, right: left + width, bottom: top + height };
     bestScore = score;

@@ -2,6 +2,7 @@ import {
   BACKDROP_CREDIT_HEIGHT,
   popupSpotsPath,
   toScreen,
+  withPopupShelf,
   type ReplayFrame,
   type ReplayPlan,
   type Viewport,
@@ -84,7 +85,8 @@ export const ReplayMap = memo(function ReplayMap({ viewport, ...props }: Props) 
   const { t } = useTranslation('replay');
   const { plan, frame } = props;
   const room = viewport.width > viewport.height * 2 ? WIDE : UPRIGHT;
-  const view = useMapView(plan.track, viewport, room.fit);
+  const padding = useMemo(() => withPopupShelf(plan, viewport, room.fit), [plan, viewport, room]);
+  const view = useMapView(plan.track, viewport, padding);
   const popups = <Popups view={view} insets={room.popups} {...props} />;
 
   if (!plan.hasLine) {
