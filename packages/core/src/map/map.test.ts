@@ -141,6 +141,11 @@ describe('marks and pins', () => {
     expect(core.kilometreMarks(line, projected, camera, viewport)[0].km).toBe(5);
   });
 
+  it('keep the way out where the way back falls on the same spots', () => {
+    const { line, projected, camera } = mapOf(sharedCourse({ shape: 'out-and-back', distanceM: 10_000 }).line);
+    expect(core.kilometreMarks(line, projected, camera, viewport).map(({ km }) => km)).toEqual([1, 2, 3, 4, 5]);
+  });
+
   it('gather a crowd under one pin', () => {
     const { line, projected, camera } = mapOf(straightRace([[5000]]).line);
     const pins = core.momentPins(line, projected, [momentAt(1000), ...crowdAt(5000, 50)], camera);

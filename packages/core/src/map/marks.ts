@@ -21,6 +21,8 @@ export const PIN_GAP_PX = 44;
 const MARK_SPACING_PX = 60;
 /** Marks nearer than this lie on different passes of one place. More than a few of them read as a jumble. */
 const CROWDED = { px: 40, share: 0.2 };
+/** A later pass that puts its mark right on an earlier one adds nothing to the jumble. */
+const SAME_SPOT_PX = 14;
 
 function isWithin(a: MapPoint, b: MapPoint, reach: number): boolean {
   return Math.abs(a.x - b.x) < reach && Math.abs(a.y - b.y) < reach;
@@ -55,6 +57,7 @@ export function kilometreMarks(
     for (let km = (Math.floor((line.distM[0] ?? 0) / 1000 / stepKm) + 1) * stepKm; km <= lastKm; km += stepKm) {
       const place = worldAtDistance(line, projected, km * 1000);
       if (!isWithin(place, camera, Math.max(viewport.width, viewport.height) / pixels)) continue;
+      if (marks.some((other) => isWithin(place, other, SAME_SPOT_PX / pixels))) continue;
       if (marks.some((other) => isWithin(place, other, CROWDED.px / pixels))) crowded++;
       marks.push({ km, ...place });
     }
