@@ -16,6 +16,7 @@ const streamSchema = z.object({
   color_space: z.string().optional(),
   color_transfer: z.string().optional(),
   color_primaries: z.string().optional(),
+  channels: z.int().default(0),
   duration: z.coerce.number().default(0),
   disposition: z.object({ attached_pic: z.int() }),
   side_data_list: z.array(z.object({ rotation: z.number().optional() })).default([]),

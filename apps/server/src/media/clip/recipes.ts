@@ -85,7 +85,10 @@ export function fullRecipe(clip: ProbedClip, outPath: string) {
 
 export function displayRecipe(clip: ProbedClip, outPath: string): string[] {
   const quality = ['-preset', 'veryfast', '-crf', '23', '-maxrate', '2300k', '-bufsize', '2300k', '-g', '60'];
-  return movie(clip, [...encodeVideo(clip, DISPLAY_SIZE, quality), '-fpsmax', '30', ...encodeAudio('128k')], outPath);
+  const { audio } = clip;
+  const isPlainAac = audio?.codec_name === 'aac' && audio.profile === 'LC' && audio.channels <= 2;
+  const sound = isPlainAac ? ['-c:a', 'copy'] : encodeAudio('128k');
+  return movie(clip, [...encodeVideo(clip, DISPLAY_SIZE, quality), '-fpsmax', '30', ...sound], outPath);
 }
 
 /** The first frame as a JPEG, which by its standard is BT.601 in full range. */
