@@ -11,3 +11,5 @@ const page = readPageProps<GuestPageProps>();
 // Hydration leaves attributes as the server wrote them, so the page comes alive in a second pass.
 hydrate(<GuestPage page={page} />, pageRoot());
 render(<GuestPage page={page} {...startPage(page)} />, pageRoot());
+// Once that is on screen, the fonts may have the line.
+requestAnimationFrame(() => setTimeout(() => document.body.classList.add('live')));

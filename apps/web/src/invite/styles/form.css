@@ -1,3 +1,8 @@
+/* The fonts weigh as much as the page and its script together, so they wait until the page works. */
+body:not(.live) {
+  font-family: 'Poppins fallback', system-ui, sans-serif;
+}
+
 .guest-column {
   padding-block: var(--space-lg);
 }
