@@ -10,7 +10,9 @@ import { BUILD_DIR, EXPO_ENV, ROOT, run } from './run.js';
  */
 function filesIn(folder) {
   if (!fs.statSync(folder).isDirectory()) return [folder];
-  const names = fs.readdirSync(folder).filter((name) => !/^(\.|node_modules$|test$|ios$|android$)|\.test\./.test(name));
+  const names = fs
+    .readdirSync(folder)
+    .filter((name) => !/^(\.|node_modules$|test$|ios$|android$)|\.test\.|\.tsbuildinfo$/.test(name));
   return names.flatMap((name) => filesIn(path.join(folder, name)));
 }
 
