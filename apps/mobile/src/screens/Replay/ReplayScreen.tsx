@@ -3,10 +3,10 @@ import type { Moment, Race, RouteView } from '@race-story/core/api';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadingView, QueryView, Screen, StatusView } from '../../components/common';
+import { QueryView, Screen, StatusView } from '../../components/common';
+import { WithRoute } from '../../components/race/WithRoute';
 import { useMoments } from '../../hooks/queries/moments';
 import { useRace } from '../../hooks/queries/races';
-import { useOwnerRoute } from '../../hooks/queries/route';
 import { useOffline } from '../../hooks/useOffline';
 import type { ScreenProps } from '../../navigation/routes';
 import { Player } from './Player';
@@ -45,10 +45,10 @@ function RaceReplay({ race }: { race: Race }) {
   const { t } = useTranslation('replay');
   const navigation = useNavigation();
   const isOffline = useOffline();
-  const route = useOwnerRoute(race);
   const moments = useMoments(race.id);
+  const { finishSeconds } = race;
 
-  if (race.finishSeconds === null || route.data === null) {
+  if (finishSeconds === null || race.routeVersion === 0) {
     const onPress = () => navigation.navigate('RaceForm', { raceId: race.id });
     return (
       <Waiting>
@@ -61,29 +61,20 @@ function RaceReplay({ race }: { race: Race }) {
       </Waiting>
     );
   }
-  // While the trim is being switched the route in hand is the old one, which may show the hidden ends.
-  if (!route.data || route.isPlaceholderData) {
-    return (
-      <Waiting>
-        <QueryView query={route}>{() => <LoadingView />}</QueryView>
-      </Waiting>
-    );
-  }
   // Offline, a race whose moments were never saved still has its route to play.
-  if (!moments.data && !isOffline) {
-    return (
-      <Waiting>
-        <QueryView query={moments}>{() => null}</QueryView>
-      </Waiting>
-    );
-  }
+  const canPlay = moments.data !== undefined || isOffline;
   return (
-    <SharedReplay
-      race={race}
-      finishSeconds={race.finishSeconds}
-      route={route.data.shared}
-      moments={moments.data ?? NO_MOMENTS}
-    />
+    <WithRoute race={race} title={t('title')}>
+      {({ shared }) =>
+        canPlay ? (
+          <SharedReplay race={race} finishSeconds={finishSeconds} route={shared} moments={moments.data ?? NO_MOMENTS} />
+        ) : (
+          <Waiting>
+            <QueryView query={moments}>{() => null}</QueryView>
+          </Waiting>
+        )
+      }
+    </WithRoute>
   );
 }
 
